@@ -33,6 +33,8 @@ export interface StarterTemplate {
 /** How a model label reads to the user, and the words that mean it in a template's name. */
 export interface LabelInfo {
   name: string;
+  /** The trade that usually quotes it, whose first job a general project starts on. */
+  trade: Trade;
   keywords: string[];
 }
 
