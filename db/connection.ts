@@ -1,0 +1,51 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { AppError } from '@/domain/errors';
+import { createQueue } from '@/utils/createQueue';
+
+import { MIGRATIONS } from './migrations';
+
+// Without WAL, secure_delete leaves no deleted text behind.
+const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;';
+
+const enqueue = createQueue();
+let connection: SQLiteDatabase | undefined;
+
+/** expo-sqlite's own helpers roll back overlapping work and hide a full disk behind "cannot rollback". */
+export async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T>): Promise<T> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(db: SQLiteDatabase) {
+  const version =
+    (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new AppError('databaseNewer');
+  await db.execAsync(PRAGMAS);
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(db, () =>
+    db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
+  );
+}
+
+async function connect() {
+  const db = await openDatabaseAsync('trade-estimate.db');
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+}
+
+/** Gives `work` the one connection to itself, opened and migrated. Calling this inside `work` would deadlock. */
+export const withDatabase = <T>(work: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
+  enqueue(async () => work((connection ??= await connect())));

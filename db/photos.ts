@@ -1,0 +1,52 @@
+import { AppError } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
+import type { Photo } from '@/domain/types';
+
+import { withDatabase } from './connection';
+import { upsertRows, type Row } from './sql';
+import { transact, type Transaction } from './transact';
+
+export async function listPhotos(projectId: string): Promise<Photo[]> {
+  const rows = await withDatabase((db) =>
+    db.getAllAsync<Row<Photo>>('SELECT * FROM photos WHERE projectId = ? ORDER BY rowid', projectId),
+  );
+  return rows.map((row) => ({
+    ...row,
+    analysed: row.analysed === 1,
+    analysis: JSON.parse(row.analysis ?? 'null') as Photo['analysis'],
+  }));
+}
+
+export const insertPhoto = (photo: Photo, bytes: Uint8Array) =>
+  transact(async ({ db, addFile }) => {
+    const held = await db.getAllAsync<{ analysed: number }>(
+      'SELECT analysed FROM photos WHERE projectId = ?',
+      photo.projectId,
+    );
+    if (held.length >= LIMITS.maxPhotosPerProject) throw new AppError('projectFull');
+    if (held.filter((row) => !row.analysed).length >= LIMITS.maxPhotosPerRun) throw new AppError('runFull');
+    await upsertRows(db, 'photos', [photo]);
+    await addFile({ path: photo.filePath, bytes });
+  });
+
+export const storeAnalysis = (id: string, analysis: NonNullable<Photo['analysis']>) =>
+  transact(({ db }) =>
+    db.runAsync('UPDATE photos SET analysis = ? WHERE id = ?', JSON.stringify(analysis), id),
+  );
+
+export async function setAnalysed({ db }: Transaction, ids: readonly string[], analysed: boolean) {
+  await db.runAsync(
+    'UPDATE photos SET analysed = ? WHERE id IN (SELECT value FROM json_each(?))',
+    analysed,
+    JSON.stringify(ids),
+  );
+}
+
+export const deletePhoto = (id: string) =>
+  transact(async ({ db, releaseFiles }) => {
+    const old = await db.getAllAsync<{ filePath: string }>(
+      'DELETE FROM photos WHERE id = ? RETURNING filePath',
+      id,
+    );
+    releaseFiles(old.map((row) => row.filePath));
+  });

@@ -1,0 +1,69 @@
+// Browsers ship `move` on the origin-private file system, though the DOM types lack it.
+type MovableFile = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+async function directory(segments: string[]) {
+  let current = await navigator.storage.getDirectory();
+  for (const name of ['files', ...segments])
+    current = await current.getDirectoryHandle(name, { create: true });
+  return current;
+}
+
+async function locate(path: string) {
+  const segments = path.split('/');
+  return { parent: await directory(segments.slice(0, -1)), name: segments.at(-1) ?? path };
+}
+
+async function file(path: string, options?: FileSystemGetFileOptions) {
+  const { parent, name } = await locate(path);
+  return (await parent.getFileHandle(name, options)) as MovableFile;
+}
+
+export async function write(path: string, bytes: Uint8Array): Promise<void> {
+  const writable = await (await file(path, { create: true })).createWritable();
+  await new Blob([bytes as Uint8Array<ArrayBuffer>]).stream().pipeTo(writable);
+}
+
+export async function move(from: string, to: string): Promise<void> {
+  const { parent, name } = await locate(to);
+  await (await file(from)).move(parent, name);
+}
+
+export async function remove(path: string): Promise<void> {
+  const { parent, name } = await locate(path);
+  await parent.removeEntry(name, { recursive: true }).catch((error: DOMException) => {
+    if (error.name !== 'NotFoundError') throw error;
+  });
+}
+
+export async function list(folder: string): Promise<string[]> {
+  const names = [];
+  for await (const name of (await directory(folder.split('/'))).keys()) names.push(name);
+  return names;
+}
+
+export async function folderBytes(folder: string): Promise<number> {
+  let bytes = 0;
+  for await (const entry of (await directory(folder.split('/'))).values()) {
+    bytes +=
+      entry.kind === 'file' ? (await entry.getFile()).size : await folderBytes(`${folder}/${entry.name}`);
+  }
+  return bytes;
+}
+
+export async function readBase64(path: string): Promise<string> {
+  const blob = await (await file(path)).getFile();
+  const reader = new FileReader();
+  const dataUrl = await new Promise<string>((resolve, reject) => {
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+}
+
+export async function open(path: string): Promise<{ uri: string; release: () => void }> {
+  const uri = URL.createObjectURL(await (await file(path)).getFile());
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
