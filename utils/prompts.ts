@@ -18,13 +18,28 @@ export interface Prompt extends Question<unknown> {
 }
 
 let waiting: Prompt[] = [];
+let hosts: string[] = [];
 let nextId = 0;
 const listeners = new Set<() => void>();
 
+const notify = () => listeners.forEach((listener) => listener());
+
 function setWaiting(prompts: Prompt[]) {
   waiting = prompts;
-  listeners.forEach((listener) => listener());
+  notify();
 }
+
+export function registerPromptHost(id: string) {
+  hosts = [...hosts, id];
+  notify();
+  return () => {
+    hosts = hosts.filter((host) => host !== id);
+    notify();
+  };
+}
+
+/** Only the frontmost host shows the question. */
+export const promptFor = (host: string) => (host === hosts.at(-1) ? currentPrompt() : undefined);
 
 export const currentPrompt = (): Prompt | undefined => waiting[0];
 

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { describeError } from '@/i18n/describeError';
 
@@ -7,12 +7,26 @@ export interface ToastAction {
   onPress: () => unknown;
 }
 
-export function showDone(message: string, action?: ToastAction) {
-  Toast.show({ type: 'done', text1: message, props: { action }, visibilityTime: action ? 8000 : 3000 });
+let latest: { toast: ToastShowParams; until: number } | undefined;
+
+function show(toast: ToastShowParams, visibilityTime: number) {
+  latest = { toast, until: Date.now() + visibilityTime };
+  Toast.show({ ...toast, visibilityTime });
 }
 
-export function showProblem(message: string) {
-  Toast.show({ type: 'problem', text1: message, visibilityTime: 6000 });
-}
+export const showDone = (message: string, action?: ToastAction) =>
+  show({ type: 'done', text1: message, props: { action } }, action ? 8000 : 3000);
+
+export const showProblem = (message: string) => show({ type: 'problem', text1: message }, 6000);
 
 export const showError = (error: unknown) => showProblem(describeError(error));
+
+export function hideToast() {
+  latest = undefined;
+  Toast.hide();
+}
+
+/** A dialog shows toasts itself, so one that it showed just before closing has to move to the screen. */
+export function resumeToast() {
+  if (latest && latest.until > Date.now()) show(latest.toast, latest.until - Date.now());
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { colours, sizes, space, typography } from '@/theme';
+
+import { Button } from './Button';
+import { fieldBox, FieldFrame } from './FieldFrame';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  numeric?: boolean;
+  /** A search box: the label shows as its placeholder. */
+  search?: boolean;
+  suffix?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Field({ label, error, numeric, search, suffix, style, ...input }: FieldProps) {
+  const { t } = useTranslation();
+  const clearable = input.value !== '' && !numeric && !input.multiline;
+  return (
+    <FieldFrame label={search ? undefined : label} error={error} style={style}>
+      <View style={[fieldBox, search && styles.search, error !== undefined && styles.invalid]}>
+        {search && <Icon name="magnify" colour="muted" />}
+        <TextInput
+          aria-label={label}
+          placeholder={search ? label : undefined}
+          placeholderTextColor={colours.muted}
+          inputMode={numeric ? 'decimal' : undefined}
+          returnKeyType={input.multiline ? undefined : 'done'}
+          autoCorrect={!search}
+          selectTextOnFocus={numeric}
+          {...input}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+        {suffix !== undefined && (
+          <Text colour="muted" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {clearable && (
+          <Button
+            label={t('common.clearNamed', { name: label })}
+            icon="close"
+            layout="icon"
+            variant="plain"
+            onPress={() => input.onChangeText('')}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingLeft: space.l },
+  invalid: { borderColor: colours.red },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: sizes.touch,
+    minHeight: sizes.field - 2,
+    paddingHorizontal: space.l,
+    color: colours.ink,
+    outlineColor: colours.coralBright,
+  },
+  multiline: { minHeight: 2 * sizes.field, paddingVertical: space.l, textAlignVertical: 'top' },
+  suffix: { paddingHorizontal: space.m, flexShrink: 0 },
+});

@@ -1,0 +1,65 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
+import { colours, pageWidth, space } from '@/theme';
+
+import { Backdrop } from './Backdrop';
+import { Header, type HeaderProps } from './Header';
+
+interface Props extends HeaderProps {
+  /** Buttons that float over the bottom edge, from the right. They hide under the keyboard. */
+  floating?: ReactNode;
+  children: ReactNode;
+}
+
+const BottomRoom = createContext(0);
+
+export function Screen({ floating, children, ...header }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardShown = useKeyboardShown();
+  const [floatingHeight, setFloatingHeight] = useState(0);
+  const edge = (header.tab ? 0 : bottom) + space.l;
+  return (
+    <View style={styles.screen}>
+      <Backdrop />
+      <Header {...header} />
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <BottomRoom value={edge + (floating ? floatingHeight + space.m : 0)}>{children}</BottomRoom>
+      </KeyboardAvoidingView>
+      {floating ? (
+        <View
+          onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
+          style={[styles.floating, { bottom: edge }, keyboardShown && styles.hidden]}
+        >
+          {floating}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** The `contentContainerStyle` of a screen's list: page width, with room for the floating buttons. */
+export function useScrollContentStyle() {
+  return [pageWidth, { paddingTop: space.s, paddingBottom: useContext(BottomRoom) }];
+}
+
+export function ScrollBody(props: ScrollViewProps) {
+  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useScrollContentStyle()} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colours.white },
+  body: { flex: 1 },
+  floating: {
+    ...pageWidth,
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    pointerEvents: 'box-none',
+  },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { describeError } from '@/i18n/describeError';
+import { useAppDispatch } from '@/redux/hooks';
+import type { AppThunk } from '@/redux/store';
+
+export interface Loaded<Data> {
+  /** The latest result, kept while a newer one loads. */
+  data: Data | undefined;
+  error: string | undefined;
+  retry: () => void;
+}
+
+/** Runs the memoised `load` while the screen is in front: on return to it, and when `load` or `revision` changes. */
+export function useLoaded<Data>(load: () => AppThunk<Data>, revision = 0): Loaded<Data> {
+  const dispatch = useAppDispatch();
+  const focused = useIsFocused();
+  const [attempt, setAttempt] = useState(0);
+  const [{ data, error }, setResult] = useState<Partial<Omit<Loaded<Data>, 'retry'>>>({});
+
+  useEffect(() => {
+    if (!focused) return;
+    let wanted = true;
+    dispatch(load()).then(
+      (loaded) => wanted && setResult({ data: loaded }),
+      (failure: unknown) => wanted && setResult({ error: describeError(failure) }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [dispatch, load, revision, focused, attempt]);
+
+  return { data, error, retry: () => setAttempt(attempt + 1) };
+}
