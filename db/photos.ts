@@ -1,14 +1,16 @@
-import { AppError } from '@/domain/errors';
-import { LIMITS } from '@/domain/limits';
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { requireRoom } from '@/domain/photos';
 import type { Photo } from '@/domain/types';
 
 import { withDatabase } from './connection';
 import { upsertRows, type Row } from './sql';
 import { transact, type Transaction } from './transact';
 
-export async function listPhotos(projectId: string): Promise<Photo[]> {
-  const rows = await withDatabase((db) =>
-    db.getAllAsync<Row<Photo>>('SELECT * FROM photos WHERE projectId = ? ORDER BY rowid', projectId),
+async function readPhotos(db: SQLiteDatabase, projectId: string): Promise<Photo[]> {
+  const rows = await db.getAllAsync<Row<Photo>>(
+    'SELECT * FROM photos WHERE projectId = ? ORDER BY rowid',
+    projectId,
   );
   return rows.map((row) => ({
     ...row,
@@ -17,14 +19,11 @@ export async function listPhotos(projectId: string): Promise<Photo[]> {
   }));
 }
 
+export const listPhotos = (projectId: string) => withDatabase((db) => readPhotos(db, projectId));
+
 export const insertPhoto = (photo: Photo, bytes: Uint8Array) =>
   transact(async ({ db, addFile }) => {
-    const held = await db.getAllAsync<{ analysed: number }>(
-      'SELECT analysed FROM photos WHERE projectId = ?',
-      photo.projectId,
-    );
-    if (held.length >= LIMITS.maxPhotosPerProject) throw new AppError('projectFull');
-    if (held.filter((row) => !row.analysed).length >= LIMITS.maxPhotosPerRun) throw new AppError('runFull');
+    requireRoom(await readPhotos(db, photo.projectId));
     await upsertRows(db, 'photos', [photo]);
     await addFile({ path: photo.filePath, bytes });
   });
