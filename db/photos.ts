@@ -41,6 +41,13 @@ export async function setAnalysed({ db }: Transaction, ids: readonly string[], a
   );
 }
 
+export const returnToRun = ({ id, projectId }: Photo) =>
+  transact(async (transaction) => {
+    const others = (await readPhotos(transaction.db, projectId)).filter((photo) => photo.id !== id);
+    requireRoom(others);
+    await setAnalysed(transaction, [id], false);
+  });
+
 export const deletePhoto = (id: string) =>
   transact(async ({ db, releaseFiles }) => {
     const old = await db.getAllAsync<{ filePath: string }>(

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { analysisSlice } from './analysisSlice';
 import { appSlice } from './appSlice';
 import { catalogueSlice } from './catalogueSlice';
 import { companySlice } from './companySlice';
@@ -9,6 +10,7 @@ import { photosSlice } from './photosSlice';
 import { preferencesSlice } from './preferencesSlice';
 
 const slices = combineSlices(
+  analysisSlice,
   appSlice,
   catalogueSlice,
   companySlice,

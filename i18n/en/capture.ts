@@ -1,1 +1,41 @@
-export const capture = {} as const;
+export const capture = {
+  title: 'Site photos',
+  camera: 'Camera',
+  library: 'Library',
+  analyse: 'Analyse',
+  emptyTitle: 'Photograph the job',
+  emptyHint: 'Take one wide shot of each room, then a close one of each fixture or defect.',
+  onDevice: 'Photos are analysed on this phone, and never leave it.',
+  inRun: '{{held}} of {{limit}} photos',
+  latest: 'The latest photo',
+  states: { analysing: 'Analysing…', ready: 'Ready', failed: 'Failed' },
+  progress: 'Analysing photo {{number}} of {{total}}',
+  progressLabel: 'Analysis progress',
+  refusedTitle: 'Not added',
+  refused: '{{name}}: {{cause}}',
+  dismiss: 'Dismiss',
+
+  takePhoto: 'Take photo',
+  cameraPhoto: 'Camera photo',
+  closeCamera: 'Close camera',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  cameraFailed: 'The camera could not be started. You can still add photos from the library.',
+  deniedTitle: 'Camera access is off',
+  deniedHint:
+    'Allow the camera in system settings to take photos. You can still add photos from the library.',
+  openSettings: 'Open settings',
+  browserSettings: 'Allow the camera in this site’s settings, beside the address bar.',
+
+  remove: 'Remove',
+  removeNumbered: 'Remove photo {{number}}',
+  removeTitle: 'Remove photo {{number}}?',
+  removeMessage: 'It is deleted from this app. Items drafted from it stay in the estimate.',
+
+  photos: 'Photos',
+  addPhotos: 'Add photos',
+  addPhotosHint: 'Photograph the job to draft its items.',
+  awaiting_one: '{{count}} photo is not drafted yet.',
+  awaiting_other: '{{count}} photos are not drafted yet.',
+  analyseAgain: 'Analyse again',
+} as const;
