@@ -2,11 +2,24 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { foldForSearch } from '@/domain/search';
 import type { TemplateOutline } from '@/domain/templateCoverage';
+import type { LinkedLine } from '@/domain/templatePrices';
 import { computeTotals } from '@/domain/totals';
-import type { Template, TemplateEstimate, Trade } from '@/domain/types';
+import { TRADES, type DecimalText, type Template, type TemplateEstimate, type Trade } from '@/domain/types';
 
 import { withDatabase } from './connection';
-import { upsertRows, type Row } from './sql';
+import { searchCondition, upsertRows, type Row } from './sql';
+import type { Transaction } from './transact';
+
+export type TemplateSummary = Pick<Template, 'id' | 'name' | 'trade' | 'currency' | 'lastUsedAt'> & {
+  itemCount: number;
+  total: DecimalText;
+};
+
+export interface TemplateQuery {
+  search: string;
+  /** The trade to put first. */
+  trade: Trade;
+}
 
 export async function readTemplate(db: SQLiteDatabase, id: string): Promise<Template | null> {
   const row = await db.getFirstAsync<Row<Template>>(
@@ -28,17 +41,62 @@ export const writeTemplate = (db: SQLiteDatabase, { header, items }: TemplateEst
     },
   ]);
 
+export const deleteTemplate = ({ db }: Transaction, id: string) =>
+  db.runAsync('DELETE FROM templates WHERE id = ?', id);
+
+const selectSummaries = (clauses: string, params: (string | number)[]) =>
+  withDatabase((db) =>
+    db.getAllAsync<TemplateSummary>(
+      `SELECT id, name, trade, currency, lastUsedAt, itemCount, total FROM templates ${clauses}`,
+      params,
+    ),
+  );
+
+export function listTemplatesByTrade(search: string, limit: number) {
+  const { sql, params } = searchCondition(search);
+  return selectSummaries(`WHERE ${sql} ORDER BY instr(?, trade), sortName, id LIMIT ?`, [
+    ...params,
+    TRADES.join(),
+    limit,
+  ]);
+}
+
+/** Those that have items: one trade first, and within each group the most recently used. */
+export function listTemplatesToUse({ search, trade }: TemplateQuery, limit: number) {
+  const { sql, params } = searchCondition(search);
+  return selectSummaries(
+    `WHERE itemCount > 0 AND ${sql} ORDER BY trade <> ?, lastUsedAt DESC, sortName, id LIMIT ?`,
+    [...params, trade, limit],
+  );
+}
+
+/** Names are compared as a search compares them. */
+export const listTemplatesNamed = (names: readonly string[]) =>
+  selectSummaries('WHERE sortName IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(names.map(foldForSearch)),
+  ]);
+
 /** The templates that a project of this trade can draft from, most recently used first. */
 export async function readOutlines(trade: Trade): Promise<TemplateOutline[]> {
   const rows = await withDatabase((db) =>
     db.getAllAsync<Row<TemplateOutline>>(
-      `SELECT id, name, itemCount, (
-         SELECT json_group_array(modelLabel) FROM lineItems JOIN catalogueItems ON catalogueItems.id = catalogueItemId
-         WHERE ownerId = templates.id AND modelLabel IS NOT NULL
-       ) AS lineLabels
+      `SELECT id, name, (SELECT json_group_array(catalogueItemId) FROM lineItems WHERE ownerId = templates.id) AS itemIds
        FROM templates WHERE itemCount > 0 AND ? IN (trade, 'general') ORDER BY lastUsedAt DESC, sortName`,
       trade,
     ),
   );
-  return rows.map((row) => ({ ...row, lineLabels: JSON.parse(row.lineLabels) as string[] }));
+  return rows.map((row) => ({ ...row, itemIds: JSON.parse(row.itemIds) as TemplateOutline['itemIds'] }));
 }
+
+/** The catalogue-linked lines of these templates, each with its item's price in the template's snapshot. */
+export const readLinkedLines = (templateIds: readonly string[]) =>
+  withDatabase((db) =>
+    db.getAllAsync<LinkedLine & { templateId: string }>(
+      `SELECT templates.id AS templateId, lineItems.id, lineItems.name, unit, unitPrice, catalogueItemId,
+         snapshot.value AS savedPrice
+       FROM templates JOIN lineItems ON ownerId = templates.id
+         JOIN json_each(cataloguePrices) AS snapshot ON snapshot.key = catalogueItemId
+       WHERE templates.id IN (SELECT value FROM json_each(?)) ORDER BY position`,
+      JSON.stringify(templateIds),
+    ),
+  );

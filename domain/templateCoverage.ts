@@ -1,16 +1,19 @@
 import { BUILT_IN } from './builtInCatalogue';
 import { foldForSearch } from './search';
+import type { TemplateEstimate } from './types';
 
 /** As much of a template as says what it is for. */
 export interface TemplateOutline {
   id: string;
   name: string;
-  itemCount: number;
-  /** The `modelLabel` of each line's catalogue item, where it has one. */
-  lineLabels: string[];
+  /** Each line's catalogue item, if it has one. */
+  itemIds: (string | null)[];
 }
 
 const MOST_PER_LABEL = 3;
+const MAIN_SUBJECT_FOCUS = 0.2;
+
+const LABEL_BY_ITEM = new Map(BUILT_IN.items.map((item) => [item.id, item.modelLabel]));
 
 const wordsOf = (text: string) => foldForSearch(text).match(/[a-z]+/g) ?? [];
 
@@ -43,15 +46,22 @@ export function labelsInName(name: string): Set<string> {
  * How much a template is about each thing that it covers: 1 for naming it, plus its share of the lines, divided
  * by the number of things covered. A tap swap therefore outranks a whole bathroom for a tap.
  */
-function focusByLabel({ name, itemCount, lineLabels }: TemplateOutline): Map<string, number> {
+function focusByLabel(name: string, itemIds: TemplateOutline['itemIds']): Map<string, number> {
   const weights = new Map([...labelsInName(name)].map((label) => [label, 1]));
-  for (const label of lineLabels) weights.set(label, (weights.get(label) ?? 0) + 1 / itemCount);
+  for (const id of itemIds) {
+    const label = id && LABEL_BY_ITEM.get(id);
+    if (label) weights.set(label, (weights.get(label) ?? 0) + 1 / itemIds.length);
+  }
   return new Map([...weights].map(([label, weight]) => [label, weight / weights.size]));
 }
 
 /** The ids of the few templates that best cover a label, best first. Of two equals, the smaller job leads. */
 export function rankCoverage(outlines: readonly TemplateOutline[]): (label: string) => string[] {
-  const templates = outlines.map((outline) => ({ ...outline, focus: focusByLabel(outline) }));
+  const templates = outlines.map(({ id, name, itemIds }) => ({
+    id,
+    itemCount: itemIds.length,
+    focus: focusByLabel(name, itemIds),
+  }));
   return (label) =>
     templates
       .filter(({ focus }) => focus.has(label))
@@ -59,4 +69,10 @@ export function rankCoverage(outlines: readonly TemplateOutline[]): (label: stri
       .sort((a, b) => b.focus - a.focus || a.itemCount - b.itemCount)
       .slice(0, MOST_PER_LABEL)
       .map(({ id }) => id);
+}
+
+/** False where the thing is a small part of the job, as a tap is of a whole bathroom. */
+export function isMainlyAbout({ header, items }: TemplateEstimate, label: string): boolean {
+  const itemIds = items.map((line) => line.catalogueItemId);
+  return (focusByLabel(header.name, itemIds).get(label) ?? 0) >= MAIN_SUBJECT_FOCUS;
 }
