@@ -49,3 +49,11 @@ async function connect() {
 /** Gives `work` the one connection to itself, opened and migrated. Calling this inside `work` would deadlock. */
 export const withDatabase = <T>(work: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
   enqueue(async () => work((connection ??= await connect())));
+
+/** The next use opens it again. */
+export const closeDatabase = () =>
+  enqueue(async () => {
+    const db = connection;
+    connection = undefined;
+    await db?.closeAsync();
+  });

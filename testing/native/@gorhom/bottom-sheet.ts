@@ -1,0 +1,1 @@
+module.exports = { ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'), __esModule: true };

@@ -1,0 +1,11 @@
+export const getLocales = () => [
+  {
+    languageTag: 'en-US',
+    languageCode: 'en',
+    regionCode: 'US',
+    currencyCode: 'USD',
+    decimalSeparator: '.',
+    digitGroupingSeparator: ',',
+    measurementSystem: 'us',
+  },
+];

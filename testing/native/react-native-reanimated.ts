@@ -1,0 +1,5 @@
+module.exports = {
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  __esModule: true,
+  useReducedMotion: () => false,
+};
