@@ -4,14 +4,14 @@ import { resize } from '@/storage/imageCodec';
 import { resizeSteps } from '@/storage/imageSizes';
 import type { Size } from '@/storage/imageTypes';
 
-import { decodeRgb } from './decodeRgb';
+import { decodeRgb, INPUT_QUALITY } from './decodeRgb';
 
 export type StoredPhoto = Pick<Photo, 'filePath' | 'width' | 'height'>;
 
 /** The whole photo squashed to `size`. It goes by way of a JPEG, since a phone's image library gives no pixels. */
 export async function readPixels(photo: StoredPhoto, size: Size) {
   const { uri, release } = await open(photo.filePath);
-  const { bytes } = await resize(uri, resizeSteps(photo, size), { format: 'jpeg', quality: 0.95 }).finally(
+  const { bytes } = await resize(uri, resizeSteps(photo, size), { format: 'jpeg', quality: INPUT_QUALITY }).finally(
     release,
   );
   const pixels = decodeRgb(bytes);

@@ -34,8 +34,7 @@ export const capture = {
 
   photos: 'Photos',
   addPhotos: 'Add photos',
-  addPhotosHint: 'Photograph the job to draft its items.',
-  awaiting_one: '{{count}} photo is not drafted yet.',
-  awaiting_other: '{{count}} photos are not drafted yet.',
+  awaiting_one: '{{count}} photo not drafted yet',
+  awaiting_other: '{{count}} photos not drafted yet',
   analyseAgain: 'Analyse again',
 } as const;

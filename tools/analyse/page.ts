@@ -5,10 +5,15 @@ import { describeError } from '@/i18n/describeError';
 import { newFilePath, removeFiles, saveFile } from '@/storage/files';
 import { preparePhoto } from '@/storage/images';
 
-/** Stores the file that the page's input holds. */
-export async function importChosen(): Promise<StoredPhoto> {
+/** The file that the page's input holds. */
+export function chosenFile(): File {
   const file = document.querySelector('input')?.files?.[0];
   if (!file) throw new Error('No file is chosen');
+  return file;
+}
+
+export async function importChosen(): Promise<StoredPhoto> {
+  const file = chosenFile();
   const { bytes, format, width, height } = await preparePhoto({
     uri: URL.createObjectURL(file),
     name: file.name,

@@ -9,6 +9,8 @@ import { chromium, type JSHandle, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 import sirv from 'sirv';
 
+import { chromiumLaunchOptions } from '../../e2e/support/chromium';
+
 const ROOT = join(__dirname, '../..');
 
 /** Bundles for the browser as Metro does, twins included, but in a second where Metro takes a minute. */
@@ -41,7 +43,7 @@ export async function withPage<Exports, Result>(
       join(site, 'index.html'),
       '<meta charset="utf-8"><input type="file"><script src="page.js"></script>',
     );
-    const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+    const browser = await chromium.launch(chromiumLaunchOptions());
     try {
       const page = await browser.newPage();
       page.on('pageerror', (error) => console.error(error));
