@@ -1,0 +1,28 @@
+import fc from 'fast-check';
+
+import { fitWithin, resizeSteps } from './imageSizes';
+
+const size = (max: number) => fc.record({ width: fc.integer({ min: 1, max }), height: fc.integer({ min: 1, max }) });
+
+test.each([
+  [4000, 3000, 1280, 960],
+  [3000, 4000, 960, 1280],
+  [640, 480, 640, 480],
+  [30000, 2, 1280, 1],
+])('%i × %i is stored as %i × %i', (fromWidth, fromHeight, width, height) => {
+  expect(fitWithin({ width: fromWidth, height: fromHeight }, 1280)).toEqual({ width, height });
+});
+
+test('resizing ends at the target, and no step shrinks a side by more than half', () => {
+  fc.assert(
+    fc.property(size(5000), size(500), (from, to) => {
+      const steps = resizeSteps(from, to);
+      expect(steps.at(-1)).toEqual(to);
+      steps.forEach((step, index) => {
+        const before = steps[index - 1] ?? from;
+        expect(Math.max(before.width / step.width, before.height / step.height)).toBeLessThanOrEqual(2);
+      });
+    }),
+    { seed: 1 },
+  );
+});
