@@ -41,22 +41,29 @@ async function removePhoto(page: Page, number: number) {
   await answer(page, 'Remove');
 }
 
-test('4. with the camera denied, the library still adds a photo', { tag: '@acceptance' }, async ({ page, context }) => {
-  await context.grantPermissions([]);
-  await openApp(page);
-  await createProject(page, { start: 'Start from photos' });
-  await button(page, 'Camera').click();
+test(
+  '4. with the camera denied, the library still adds a photo',
+  { tag: '@acceptance' },
+  async ({ page, context }) => {
+    await context.grantPermissions([]);
+    await openApp(page);
+    await createProject(page, { start: 'Start from photos' });
+    await button(page, 'Camera').click();
 
-  await expect(heading(page, 'Camera access is off')).toBeVisible();
-  await expect(shownText(page, 'Allow the camera in system settings')).toBeVisible();
-  await button(page, 'Open settings').click();
-  await expect(shownText(page, 'beside the address bar')).toBeVisible();
+    await expect(heading(page, 'Camera access is off')).toBeVisible();
+    await expect(shownText(page, 'Allow the camera in system settings')).toBeVisible();
+    await button(page, 'Open settings').click();
+    await expect(shownText(page, 'beside the address bar')).toBeVisible();
 
-  await addPhotos(page, await plainPhotos(1));
-  expect(await storedPhotos(page)).toHaveLength(1);
-});
+    await addPhotos(page, await plainPhotos(1));
+    expect(await storedPhotos(page)).toHaveLength(1);
+  },
+);
 
-test('camera photos go through the real model, and keep their results after a restart', async ({ page, context }) => {
+test('camera photos go through the real model, and keep their results after a restart', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['camera']);
   await openCapture(page);
   await expect(button(page, 'Analyse')).toBeDisabled();
@@ -147,7 +154,15 @@ test('a 31st photo in a project is refused', async ({ page }) => {
     const projectId = db.get('SELECT id FROM projects')?.id;
     for (let index = 0; index < 29; index++) {
       const filePath = `photos/${index}.jpeg`;
-      insertRow(db, 'photos', { id: filePath, projectId, filePath, width: 4, height: 3, takenAt: '', analysed: 1 });
+      insertRow(db, 'photos', {
+        id: filePath,
+        projectId,
+        filePath,
+        width: 4,
+        height: 3,
+        takenAt: '',
+        analysed: 1,
+      });
     }
   });
   await addPhotos(page, await plainPhotos(1));

@@ -4,7 +4,6 @@ import {
   CAMERA_MAKE,
   claimingSize,
   COLOUR_SAMPLES,
-  CORNERS,
   describeImage,
   fourColours,
   geotagged,
@@ -12,14 +11,13 @@ import {
   ORIENTATIONS,
   pixelAt,
   transparent,
+  uprightAndClean,
   withOrientation,
 } from '../testing/sampleImages';
 
 import { button, createProject, openApp } from './steps/app';
 import { addPhotos, expectReady, photoTiles, pickFiles, storedPhotos } from './steps/photos';
 import { expect, test } from './support/test';
-
-const upright = (size = [400, 300]) => ({ size, corners: CORNERS, hasMetadata: false });
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -34,7 +32,7 @@ test('all eight EXIF orientations are stored upright', async ({ page }) => {
   await addPhotos(page, await Promise.all(files));
 
   const stored = await Promise.all((await storedPhotos(page)).map(describeImage));
-  expect(stored).toEqual(ORIENTATIONS.map(() => upright()));
+  expect(stored).toEqual(ORIENTATIONS.map(() => uprightAndClean()));
 });
 
 test('every format, name and size is stored in its colours, and analysed', async ({ page }) => {
@@ -42,7 +40,7 @@ test('every format, name and size is stored in its colours, and analysed', async
   await addPhotos(page, await Promise.all(files));
 
   const stored = await Promise.all((await storedPhotos(page)).map(describeImage));
-  expect(stored).toEqual(COLOUR_SAMPLES.map(({ size }) => upright(size)));
+  expect(stored).toEqual(COLOUR_SAMPLES.map(({ size }) => uprightAndClean(size)));
   await expectReady(page, COLOUR_SAMPLES.length);
 });
 
@@ -56,7 +54,7 @@ test('grey stays grey, and transparent areas do not turn black', async ({ page }
   const [grey = Buffer.of(), cutout = Buffer.of()] = await storedPhotos(page);
   const expected = await pixelAt(original, 0.3, 0.3);
   expect(await pixelAt(grey, 0.3, 0.3)).toEqual(expected.map((value) => expect.closeTo(value, -1)));
-  expect(await describeImage(cutout)).toEqual(upright());
+  expect(await describeImage(cutout)).toEqual(uprightAndClean());
   expect((await pixelAt(cutout, 0, 0))[3]).toBe(0);
   await expectReady(page, 2);
 });
@@ -67,7 +65,7 @@ test('a geotagged photo is stored with no EXIF or GPS', { tag: '@storage' }, asy
   await addPhotos(page, [{ name: 'site.jpg', buffer }]);
 
   const [stored = Buffer.of()] = await storedPhotos(page);
-  expect(await describeImage(stored)).toEqual(upright());
+  expect(await describeImage(stored)).toEqual(uprightAndClean());
   expect(stored.includes(CAMERA_MAKE)).toBe(false);
 });
 

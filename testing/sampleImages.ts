@@ -4,7 +4,7 @@ import { crc32 } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 
 /** Top left, top right, bottom left and bottom right, so that any turn or mirroring shows. */
-export const CORNERS = ['red', 'green', 'blue', 'yellow'] as const;
+const CORNERS = ['red', 'green', 'blue', 'yellow'] as const;
 const PALETTE = { red: [220, 30, 30], green: [30, 180, 30], blue: [40, 70, 150], yellow: [230, 220, 30] };
 
 export const CAMERA_MAKE = 'SecretCameraMaker';
@@ -121,3 +121,6 @@ export async function describeImage(image: Uint8Array) {
   );
   return { size: [width, height], corners, hasMetadata: Boolean(exif ?? xmp) };
 }
+
+/** What `describeImage` gives for `fourColours`, stored correctly. */
+export const uprightAndClean = (size = [400, 300]) => ({ size, corners: CORNERS, hasMetadata: false });

@@ -21,7 +21,9 @@ export const photoTiles = (page: Page) => button(page, /^Photo \d+$/);
 export async function pickFiles(page: Page, files: string[] | NamedFile[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Library').click()]);
   await chooser.setFiles(
-    files.every((file) => typeof file === 'string') ? files : files.map((file) => ({ ...file, mimeType: '' })),
+    files.every((file) => typeof file === 'string')
+      ? files
+      : files.map((file) => ({ ...file, mimeType: '' })),
   );
 }
 
@@ -36,7 +38,9 @@ export async function addPhotos(page: Page, files: string[] | NamedFile[]) {
 /** From Capture, in a context that has been granted the camera. */
 export async function takePhotos(page: Page, count: number) {
   await button(page, 'Camera').click();
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   const before = await photoTiles(page).count();
   for (let taken = 1; taken <= count; taken++) {
     await button(page, 'Take photo').click();

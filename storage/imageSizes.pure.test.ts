@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { fitWithin, resizeSteps } from './imageSizes';
 
-const size = (max: number) => fc.record({ width: fc.integer({ min: 1, max }), height: fc.integer({ min: 1, max }) });
+const size = (max: number) =>
+  fc.record({ width: fc.integer({ min: 1, max }), height: fc.integer({ min: 1, max }) });
 
 test.each([
   [4000, 3000, 1280, 960],
@@ -23,6 +24,5 @@ test('resizing ends at the target, and no step shrinks a side by more than half'
         expect(Math.max(before.width / step.width, before.height / step.height)).toBeLessThanOrEqual(2);
       });
     }),
-    { seed: 1 },
   );
 });

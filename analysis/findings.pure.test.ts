@@ -20,7 +20,9 @@ test('findings come surest first, with a whole count of at least 1 only where th
 });
 
 test('rounding never lifts a confidence into a higher band, and nothing under 25% is kept', () => {
-  expect(read([0.49999, 0.24999, 0.25], [1, 1, 1]).map(({ confidence }) => confidence)).toEqual([0.4999, 0.25]);
+  expect(read([0.49999, 0.24999, 0.25], [1, 1, 1]).map(({ confidence }) => confidence)).toEqual([
+    0.4999, 0.25,
+  ]);
 });
 
 test('an output that does not match the labels is an error, not a draft', () => {
@@ -34,6 +36,5 @@ test('a confidence is within 0.0001 below the model’s', () => {
       const lost = probability - (read([probability, 0, 0], [1, 1, 1])[0]?.confidence ?? NaN);
       return lost >= 0 && lost < 1e-4;
     }),
-    { seed: 1 },
   );
 });
