@@ -1,11 +1,13 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { AppError } from '@/domain/errors';
+import { claim } from '@/storage/disk';
+import { listEntries } from '@/storage/files';
 import { createQueue } from '@/utils/createQueue';
 
 import { MIGRATIONS } from './migrations';
 
-// Without WAL, secure_delete leaves no deleted text behind.
+// secure_delete overwrites deleted rows, which a write-ahead log would keep.
 const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;';
 
 const enqueue = createQueue();
@@ -28,6 +30,8 @@ async function migrate(db: SQLiteDatabase) {
   const version =
     (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new AppError('databaseNewer');
+  // The file was lost or emptied. A new database would make orphans of every photo and signature.
+  if (version === 0 && (await listEntries()).length > 0) throw new AppError('databaseDamaged');
   await db.execAsync(PRAGMAS);
   if (version === MIGRATIONS.length) return;
   await inTransaction(db, () =>
@@ -36,6 +40,7 @@ async function migrate(db: SQLiteDatabase) {
 }
 
 async function connect() {
+  if (!(await claim())) throw new AppError('openElsewhere');
   const db = await openDatabaseAsync('trade-estimate.db');
   try {
     await migrate(db);

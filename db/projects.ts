@@ -3,7 +3,9 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { foldForSearch } from '@/domain/search';
 import { computeTotals } from '@/domain/totals';
 import type { DecimalText, Project, ProjectEstimate, Status } from '@/domain/types';
+import { clearCacheCopies } from '@/storage/cacheCopies';
 
+import { noteChore } from './chores';
 import { withDatabase } from './connection';
 import { searchCondition, upsertRows } from './sql';
 import { transact } from './transact';
@@ -46,12 +48,15 @@ export function listProjects({ search, status }: ProjectQuery, limit: number): P
   );
 }
 
-export const deleteProject = (id: string) =>
-  transact(async ({ db, releaseFiles }) => {
+export async function deleteProject(id: string): Promise<void> {
+  await transact(async ({ db, releaseFiles }) => {
     const files = await db.getAllAsync<{ path: string }>(
       'SELECT path FROM storedFiles WHERE projectId = ?',
       id,
     );
     releaseFiles(files.map((file) => file.path));
     await db.runAsync('DELETE FROM projects WHERE id = ?', id);
+    await noteChore(db, 'compact');
   });
+  void clearCacheCopies();
+}

@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { syncBuiltInItems } from '@/db/builtInItems';
-import { eraseAll } from '@/db/eraseAll';
+import { compactIfDue } from '@/db/compact';
+import { eraseAll, finishErasing } from '@/db/eraseAll';
 import { sweepOrphans } from '@/db/sweep';
 import { readStorageUsage, type StorageUsage } from '@/db/usage';
 import { BUILT_IN } from '@/domain/builtInCatalogue';
 import { describeError } from '@/i18n/describeError';
-import { clearPreferences } from '@/storage/preferences';
+import { clearCacheCopies } from '@/storage/cacheCopies';
+import { flushPendingEdits } from '@/utils/pendingEdits';
 import { showError } from '@/utils/toast';
 
 import { loadHourlyRates } from './catalogueSlice';
@@ -28,23 +30,38 @@ const { phaseChanged } = appSlice.actions;
 export const selectNeedsSetup = (state: RootState) =>
   !state.preferences.setupDone && state.company.name === '';
 
-export const launch = (): AppThunk => async (dispatch) => {
+const load = (): AppThunk<boolean> => async (dispatch) => {
   try {
+    await finishErasing();
     await syncBuiltInItems(BUILT_IN.items);
     await Promise.all([dispatch(loadCompany()), dispatch(loadHourlyRates()), dispatch(loadPreferences())]);
   } catch (error) {
     dispatch(phaseChanged({ phase: 'failed', message: describeError(error) }));
-    return;
+    return false;
   }
   dispatch(phaseChanged({ phase: 'ready' }));
-  sweepOrphans().catch(showError);
+  return true;
+};
+
+const tidy = () => Promise.all([clearCacheCopies(), sweepOrphans().then(compactIfDue)]);
+
+export const launch = (): AppThunk => async (dispatch) => {
+  if (await dispatch(load())) tidy().catch(showError);
+};
+
+/** The system may end the app at any time from now on, and nobody is waiting for the database. */
+export const enterBackground = (): AppThunk => async (_dispatch, getState) => {
+  await flushPendingEdits();
+  if (getState().app.phase === 'ready') await compactIfDue();
 };
 
 export const deleteAllData = (): AppThunk => async (dispatch) => {
+  // Saved any later, a half-typed value would outlive the rest.
+  await flushPendingEdits();
   await eraseAll();
-  await clearPreferences();
   dispatch(dataErased());
-  await dispatch(launch());
+  await dispatch(load());
+  await tidy();
 };
 
 export const fetchStorageUsage = (): AppThunk<StorageUsage> => () => readStorageUsage();

@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+// The newer API lists, measures and deletes on the JavaScript thread, which thousands of photos would hold up.
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 // Resolved on each call from a relative path, since the iOS container moves between installs.
 const file = (path: string) => new File(Paths.document, 'files', path);
@@ -10,6 +12,9 @@ function fileInExistingFolder(path: string) {
   return target;
 }
 
+/** A phone runs one copy of the app, and never evicts its documents. */
+export const claim = async (): Promise<boolean> => true;
+
 export async function write(path: string, bytes: Uint8Array): Promise<void> {
   fileInExistingFolder(path).write(bytes);
 }
@@ -19,19 +24,14 @@ export async function move(from: string, to: string): Promise<void> {
 }
 
 /** Removes a file, or a folder with its contents, if it is there. */
-export async function remove(path: string): Promise<void> {
-  const target = directory(path).exists ? directory(path) : file(path);
-  if (target.exists) target.delete();
-}
+export const remove = (path: string): Promise<void> => deleteAsync(file(path).uri, { idempotent: true });
 
-export async function list(folder: string): Promise<string[]> {
-  const parent = directory(folder);
-  return parent.exists ? parent.list().map((entry) => entry.name) : [];
-}
+export const list = async (folder: string): Promise<string[]> =>
+  directory(folder).exists ? readDirectoryAsync(directory(folder).uri) : [];
 
 export async function folderBytes(folder: string): Promise<number> {
-  const parent = directory(folder);
-  return parent.exists ? (parent.size ?? 0) : 0;
+  const info = await getInfoAsync(directory(folder).uri);
+  return info.exists ? info.size : 0;
 }
 
 export const readBase64 = (path: string): Promise<string> => file(path).base64();

@@ -20,6 +20,23 @@ async function file(path: string, options?: FileSystemGetFileOptions) {
   return (await parent.getFileHandle(name, options)) as MovableFile;
 }
 
+let claimed = false;
+
+/** Takes the storage for this tab until it closes. False means that another tab has it. */
+export async function claim(): Promise<boolean> {
+  // Otherwise the browser may evict the only copy when it runs short of room.
+  void navigator.storage.persist();
+  claimed ||= await new Promise<boolean>((resolve, reject) => {
+    navigator.locks
+      .request('trade-estimate', { ifAvailable: true }, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => undefined);
+      })
+      .catch(reject);
+  });
+  return claimed;
+}
+
 export async function write(path: string, bytes: Uint8Array): Promise<void> {
   const writable = await (await file(path, { create: true })).createWritable();
   await new Blob([bytes as Uint8Array<ArrayBuffer>]).stream().pipeTo(writable);

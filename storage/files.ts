@@ -19,7 +19,7 @@ export const newFilePath = (folder: Folder, extension: string) => `${folder}/${n
 export const newNamedFilePath = (folder: Folder, name: string) => `${folder}/${newId()}/${name}`;
 
 /** What deleting a path removes: the file, or the folder that was made for it. */
-export const entryOf = (path: string) => path.split('/').slice(0, 2).join('/');
+const entryOf = (path: string) => path.split('/').slice(0, 2).join('/');
 
 /** Writes under a temporary name first, so that a full disk leaves nothing partial. */
 export async function saveFile({ path, bytes }: NewFile): Promise<void> {
@@ -28,7 +28,7 @@ export async function saveFile({ path, bytes }: NewFile): Promise<void> {
     await disk.write(temporary, bytes);
     await disk.move(temporary, path);
   } catch (error) {
-    await removeFiles([temporary, path]);
+    await removeFiles([temporary]);
     throw error;
   }
 }

@@ -126,6 +126,9 @@ CREATE TABLE hourlyRates (trade TEXT PRIMARY KEY, rate TEXT NOT NULL) STRICT;
 
 CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 
+-- Work that cannot join a transaction, noted so that an interruption only puts it off.
+CREATE TABLE chores (name TEXT PRIMARY KEY) STRICT;
+
 -- Every file that a row points at. Any other file in the store is an orphan.
 CREATE VIEW storedFiles (path, projectId) AS
   SELECT filePath, projectId FROM photos

@@ -7,12 +7,6 @@ import { withNativeModule } from '../withNativeModule';
 
 const statOf = (path: string) => fs.statSync(path, { throwIfNoEntry: false });
 
-function sizeOf(path: string): number {
-  const stat = statOf(path);
-  if (!stat?.isDirectory()) return stat?.size ?? 0;
-  return fs.readdirSync(path).reduce((sum, name) => sum + sizeOf(join(path, name)), 0);
-}
-
 /** Follows the module's Swift and Kotlin. */
 class Entry {
   protected path: string;
@@ -22,7 +16,7 @@ class Entry {
   validatePath() {}
 
   get size() {
-    return sizeOf(this.path);
+    return statOf(this.path)?.size ?? 0;
   }
 
   delete() {

@@ -1,0 +1,8 @@
+import { doChore } from './chores';
+
+/**
+ * Rewrites the database after a project has been deleted. secure_delete overwrites the row, but SQLite 3.50 can
+ * leave an older copy in a page that the row once moved out of. The rewrite takes time in proportion to the
+ * whole database, so the deletion does not wait for it. It never fails: without room, it stays due.
+ */
+export const compactIfDue = () => doChore('compact', (db) => db.execAsync('VACUUM')).catch(() => undefined);
