@@ -8,6 +8,7 @@ import { clearCacheCopies } from '@/storage/cacheCopies';
 import { noteChore } from './chores';
 import { withDatabase } from './connection';
 import { searchCondition, upsertRows } from './sql';
+import { filesOfProject } from './storedFiles';
 import { transact } from './transact';
 
 export type ProjectSummary = Pick<
@@ -50,11 +51,7 @@ export function listProjects({ search, status }: ProjectQuery, limit: number): P
 
 export async function deleteProject(id: string): Promise<void> {
   await transact(async ({ db, releaseFiles }) => {
-    const files = await db.getAllAsync<{ path: string }>(
-      'SELECT path FROM storedFiles WHERE projectId = ?',
-      id,
-    );
-    releaseFiles(files.map((file) => file.path));
+    releaseFiles(await filesOfProject(db, id));
     await db.runAsync('DELETE FROM projects WHERE id = ?', id);
     await noteChore(db, 'compact');
   });

@@ -3,9 +3,13 @@ import { AppError, type ErrorCause } from '@/domain/errors';
 import { t } from './index';
 
 // The native modules report these only as text, from SQLite, Android, iOS and the browser.
-const KNOWN_FAILURES: [RegExp, ErrorCause][] = [
+const KNOWN_FAILURES: [RegExp, ErrorCause | 'storageFailed'][] = [
   [/disk is full|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i, 'storageFull'],
-  [/not a database|malformed/i, 'databaseDamaged'],
+  // How SQLite and Android's folders report a full disk when they cannot tell the cause.
+  [/unable to open database file|disk I\/O error|could not be created/i, 'storageFailed'],
+  [/file is not a database|disk image is malformed|malformed database schema/i, 'databaseDamaged'],
+  // A photo or PDF that arrives after its project was deleted.
+  [/FOREIGN KEY constraint failed/, 'notFound'],
 ];
 
 export function describeError(error: unknown): string {

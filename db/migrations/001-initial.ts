@@ -128,12 +128,4 @@ CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 
 -- Work that cannot join a transaction, noted so that an interruption only puts it off.
 CREATE TABLE chores (name TEXT PRIMARY KEY) STRICT;
-
--- Every file that a row points at. Any other file in the store is an orphan.
-CREATE VIEW storedFiles (path, projectId) AS
-  SELECT filePath, projectId FROM photos
-  UNION ALL SELECT imagePath, projectId FROM signatures
-  UNION ALL SELECT logoPath, projectId FROM signatures WHERE logoPath IS NOT NULL
-  UNION ALL SELECT filePath, projectId FROM pdfs
-  UNION ALL SELECT logoPath, NULL FROM company WHERE logoPath IS NOT NULL;
 `;

@@ -2,7 +2,9 @@ import type { ErrorCause } from '@/domain/errors';
 
 export const errors = {
   storageFull: 'Storage is full, so that was not saved. Free some space and try again.',
-  databaseDamaged: 'The saved data is damaged and cannot be read. It has been left as it is.',
+  storageFailed: 'Storage could not be written to, and may be full. Free some space and try again.',
+  databaseDamaged:
+    'The saved data is damaged and cannot be read. It has been left as it is. Clearing the app’s storage or reinstalling starts afresh, and deletes it for good.',
   databaseNewer:
     'This data was saved by a newer version of the app, and has been left as it is. Update the app to open it.',
   openElsewhere: 'Trade Estimate is open in another tab. Close that tab to use it here.',
@@ -18,4 +20,4 @@ export const errors = {
   photoTooManyBytes: 'The file is over {{maxPhotoMegabytes}} MB.',
   photoTooManyPixels: 'The image is over {{maxPhotoMegapixels}} megapixels.',
   unexpected: 'Something went wrong: {{detail}}',
-} as const satisfies Record<ErrorCause | 'unexpected', string>;
+} as const satisfies Record<ErrorCause | 'storageFailed' | 'unexpected', string>;
