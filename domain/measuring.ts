@@ -1,0 +1,150 @@
+import type Decimal from 'decimal.js';
+
+import { BUILT_IN, findJob } from './builtInCatalogue';
+import { Exact } from './exact';
+import type { Job, JobLine, MeasureKind } from './jobs';
+import { LIMITS } from './limits';
+import type { DecimalText, LineItem, Unit } from './types';
+
+export type LengthUnit = 'metres' | 'feet';
+
+/** What each way of measuring asks for. `quantity` is typed in the line's own unit. */
+export const SHAPE_FIELDS = {
+  length: ['length'],
+  area: ['length', 'width'],
+  room: ['length', 'width', 'height'],
+  knownArea: ['area'],
+  volume: ['length', 'width', 'depth'],
+  quantity: ['quantity'],
+} as const;
+
+export type Shape = keyof typeof SHAPE_FIELDS;
+type Dimension = (typeof SHAPE_FIELDS)[Shape][number];
+
+export const METRES_IN: Record<LengthUnit, DecimalText> = { metres: '1', feet: '0.3048' };
+
+/** The wall that a usual opening takes up, in m². */
+export const OPENING_AREAS = { doors: '1.95', windows: '1.39' } as const;
+
+export interface Measuring {
+  shape: Shape;
+  sizes: Partial<Record<Dimension, DecimalText>>;
+  openings: Record<keyof typeof OPENING_AREAS, number>;
+  lengthUnit: LengthUnit;
+}
+
+/** In m, m² or m³. A room's openings can leave it below zero. */
+function measurementOf({ shape, sizes, openings, lengthUnit }: Measuring): Decimal {
+  const typed = (field: Dimension) => new Exact(sizes[field] ?? 0);
+  const metres = (field: Dimension) => typed(field).times(METRES_IN[lengthUnit]);
+  const cutOut = (kind: keyof typeof openings) => new Exact(OPENING_AREAS[kind]).times(openings[kind]);
+  const floor = metres('length').times(metres('width'));
+  const walls = metres('length').plus(metres('width')).times(2).times(metres('height'));
+  return {
+    length: metres('length'),
+    area: floor,
+    room: walls.minus(cutOut('doors')).minus(cutOut('windows')),
+    knownArea: metres('area').times(METRES_IN[lengthUnit]),
+    volume: floor.times(metres('depth')),
+    quantity: typed('quantity'),
+  }[shape];
+}
+
+type Rate = NonNullable<JobLine['measured']>;
+
+/** The lines that one measurement fills in, and the ways to take it, most usual first. */
+export interface MeasurePlan {
+  name: string;
+  shapes: readonly [Shape, ...Shape[]];
+  targets: { line: LineItem; rate: Rate }[];
+}
+
+const ONE_TO_ONE: Rate = { factor: '1', coverage: '1' };
+const BOUGHT_WHOLE: readonly Unit[] = ['L', 'kg', 'each'];
+
+const JOB_SHAPES: Record<MeasureKind, MeasurePlan['shapes']> = {
+  length: ['length'],
+  area: ['area', 'room', 'knownArea'],
+  walls: ['room', 'area', 'knownArea'],
+};
+
+const UNIT_SHAPES: Partial<Record<Unit, MeasurePlan['shapes']>> = {
+  m: JOB_SHAPES.length,
+  'm²': JOB_SHAPES.area,
+  'm³': ['volume', 'quantity'],
+};
+
+const rateIn = (job: Job, line: LineItem) =>
+  job.lines.find(({ item }) => item === line.catalogueItemId)?.measured;
+
+function measuredJobOf(line: LineItem): Job | undefined {
+  const job = line.jobId === null ? undefined : findJob(line.jobId);
+  return job && rateIn(job, line) && job;
+}
+
+/** A line that follows its job's measurement, if there is one. */
+export const measurableLine = (lines: readonly LineItem[]) => lines.find(measuredJobOf);
+
+function planForJob(line: LineItem, lines: readonly LineItem[]): MeasurePlan | null {
+  const job = measuredJobOf(line);
+  if (!job?.measure) return null;
+  const ofJob = lines.filter(({ jobId }) => jobId === job.id);
+  // Two rooms may each have the job, and the second wall paint goes with the second labour.
+  const turnOf = ({ id, catalogueItemId }: LineItem) =>
+    ofJob.filter((other) => other.catalogueItemId === catalogueItemId).findIndex((other) => other.id === id);
+  const targets = ofJob.flatMap((other) => {
+    const rate = rateIn(job, other);
+    return rate && turnOf(other) === turnOf(line) ? [{ line: other, rate }] : [];
+  });
+  return { name: job.name, shapes: JOB_SHAPES[job.measure], targets };
+}
+
+function planForLine(line: LineItem): MeasurePlan {
+  const plan = (shapes: MeasurePlan['shapes'], rate: Rate) => ({
+    name: line.name,
+    shapes,
+    targets: [{ line, rate }],
+  });
+  const shapes = UNIT_SHAPES[line.unit];
+  if (shapes) return plan(shapes, ONE_TO_ONE);
+  // Paint from the catalogue covers as much as it does in a job.
+  for (const job of BUILT_IN.jobs) {
+    const rate = rateIn(job, line);
+    if (rate && job.measure) return plan([...JOB_SHAPES[job.measure], 'quantity'], rate);
+  }
+  return plan(['quantity'], ONE_TO_ONE);
+}
+
+/** How to measure `line`, which is one of `lines`. */
+export const planMeasuring = (line: LineItem, lines: readonly LineItem[]) =>
+  planForJob(line, lines) ?? planForLine(line);
+
+function quantityFor(measurement: Decimal, { factor, coverage }: Rate, unit: Unit): Decimal {
+  const exact = measurement.times(factor).dividedBy(coverage);
+  return BOUGHT_WHOLE.includes(unit) ? exact.ceil() : Exact.max(exact.toDecimalPlaces(2), '0.01');
+}
+
+export interface Measured {
+  /** In m, m² or m³. */
+  measurement: DecimalText;
+  /** By line id. */
+  quantities: Record<string, DecimalText>;
+}
+
+/** The quantity of each of the plan's lines, or why there is none. */
+export function applyMeasurement(
+  plan: MeasurePlan,
+  measuring: Measuring,
+): Measured | 'incomplete' | 'noWallLeft' | 'tooLarge' {
+  const { shape, sizes } = measuring;
+  if (SHAPE_FIELDS[shape].some((field) => sizes[field] === undefined)) return 'incomplete';
+  const measurement = measurementOf(measuring);
+  if (measurement.lte(0)) return 'noWallLeft';
+  const quantities: Measured['quantities'] = {};
+  for (const { line, rate } of plan.targets) {
+    const quantity = shape === 'quantity' ? measurement : quantityFor(measurement, rate, line.unit);
+    if (quantity.gt(LIMITS.maxQuantity)) return 'tooLarge';
+    quantities[line.id] = quantity.toString();
+  }
+  return { measurement: measurement.toString(), quantities };
+}
