@@ -1,0 +1,102 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { ClientView } from '@/domain/clientView';
+import { clientWording, type Labelled } from '@/i18n/clientWording';
+import { decimal, money } from '@/i18n/format';
+import { colours, space } from '@/theme';
+
+interface Props {
+  view: ClientView;
+}
+
+function Passage({ label, text }: Labelled) {
+  return (
+    <View style={styles.passage}>
+      <Text variant="caption" colour="muted">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </View>
+  );
+}
+
+function Sum({ label, text, variant }: Labelled & { variant?: 'header' }) {
+  return (
+    <Row wrap spread accessible aria-label={`${label} ${text}`} role="group">
+      <Text variant={variant}>{label}</Text>
+      <Text variant={variant} style={styles.figure}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** What the client is signing. Memoised, so that typing a name does not draw 200 lines again. */
+export const Summary = memo(function Summary({ view }: Props) {
+  const { t } = useTranslation();
+  const { facts, sums, total, roundingNote, passages } = clientWording(view);
+  return (
+    <>
+      <Card title={view.title}>
+        <Row wrap style={styles.facts}>
+          {facts.map((fact) => (
+            <Passage key={fact.label} {...fact} />
+          ))}
+        </Row>
+        {view.lines.map(({ name, description, quantity, unit, unitPrice, amount }, index) => (
+          <View key={index} style={styles.ruled}>
+            <Text variant="name">{name}</Text>
+            {description !== '' && (
+              <Text variant="detail" colour="slate">
+                {description}
+              </Text>
+            )}
+            <Row wrap spread>
+              <Text colour="slate">
+                {t('signature.lineDetail', {
+                  quantity: decimal(quantity),
+                  unit,
+                  price: money(unitPrice, view.currency),
+                })}
+              </Text>
+              <Text variant="name" style={styles.figure}>
+                {money(amount, view.currency)}
+              </Text>
+            </Row>
+          </View>
+        ))}
+        <View style={[styles.ruled, styles.sums]}>
+          {sums.map((sum, index) => (
+            <Sum key={index} {...sum} />
+          ))}
+          <Sum {...total} variant="header" />
+          {roundingNote !== null && (
+            <Text variant="detail" colour="muted">
+              {roundingNote}
+            </Text>
+          )}
+        </View>
+      </Card>
+      {passages.length > 0 && (
+        <Card>
+          {passages.map((passage) => (
+            <Passage key={passage.label} {...passage} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: { alignItems: 'flex-start', columnGap: space.xxl },
+  passage: { maxWidth: '100%' },
+  ruled: { paddingTop: space.m, borderTopWidth: 1, borderColor: colours.border },
+  sums: { gap: space.xs },
+  figure: { marginLeft: 'auto' },
+});
