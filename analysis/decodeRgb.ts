@@ -1,7 +1,7 @@
 import { decode } from 'jpeg-js';
 
-/** Of the JPEG that carries the model's input. A higher quality takes longer to decode. */
-export const INPUT_QUALITY = 0.95;
+/** Of the JPEG that carries the model's input. Even 0.95 moves confidences by several points. */
+export const INPUT_QUALITY = 1;
 
 /** Three bytes a pixel, row by row, filling a buffer of their own. */
 export const decodeRgb = (jpeg: Uint8Array) =>

@@ -1,4 +1,5 @@
 import type { Photo } from '@/domain/types';
+import { usingCacheCopies } from '@/storage/cacheCopies';
 import { open } from '@/storage/disk';
 import { resize } from '@/storage/imageCodec';
 import { resizeSteps } from '@/storage/imageSizes';
@@ -11,10 +12,8 @@ export type StoredPhoto = Pick<Photo, 'filePath' | 'width' | 'height'>;
 /** The whole photo squashed to `size`. It goes by way of a JPEG, since a phone's image library gives no pixels. */
 export async function readPixels(photo: StoredPhoto, size: Size) {
   const { uri, release } = await open(photo.filePath);
-  const { bytes } = await resize(uri, resizeSteps(photo, size), {
-    format: 'jpeg',
-    quality: INPUT_QUALITY,
-  }).finally(release);
+  const resizing = resize(uri, resizeSteps(photo, size), { format: 'jpeg', quality: INPUT_QUALITY });
+  const { bytes } = await usingCacheCopies(resizing).finally(release);
   const pixels = decodeRgb(bytes);
   // The phone's runtime would ignore an input of the wrong length, and answer for the photo before.
   if (pixels.length !== size.width * size.height * 3) throw new Error('The photo was resized wrongly');

@@ -2,6 +2,7 @@ import { deletePhoto, insertPhoto, returnToRun } from '@/db/photos';
 import { AppError } from '@/domain/errors';
 import { requireRoom } from '@/domain/photos';
 import type { Photo } from '@/domain/types';
+import { usingCacheCopies } from '@/storage/cacheCopies';
 import { newFilePath } from '@/storage/files';
 import { discard } from '@/storage/imageCodec';
 import { pickImages } from '@/storage/imagePicker';
@@ -52,13 +53,15 @@ const addPhoto =
 export const addPhotos =
   (projectId: string, sources: readonly SourceImage[], onRefused: OnRefused): AppThunk =>
   (dispatch) =>
-    enqueue(async () => {
-      try {
-        for (const source of sources) await dispatch(addPhoto(projectId, source, onRefused));
-      } finally {
-        for (const { uri } of sources) discard(uri);
-      }
-    });
+    usingCacheCopies(
+      enqueue(async () => {
+        try {
+          for (const source of sources) await dispatch(addPhoto(projectId, source, onRefused));
+        } finally {
+          for (const { uri } of sources) discard(uri);
+        }
+      }),
+    );
 
 export const addFromLibrary =
   (projectId: string, onRefused: OnRefused): AppThunk =>

@@ -14,14 +14,15 @@ test.each([
   expect(fitWithin({ width: fromWidth, height: fromHeight }, 1280)).toEqual({ width, height });
 });
 
-test('resizing ends at the target, and no step shrinks a side by more than half', () => {
+test('resizing ends at the target, and no step shrinks a side by more than √2', () => {
   fc.assert(
     fc.property(size(5000), size(500), (from, to) => {
       const steps = resizeSteps(from, to);
       expect(steps.at(-1)).toEqual(to);
       steps.forEach((step, index) => {
         const before = steps[index - 1] ?? from;
-        expect(Math.max(before.width / step.width, before.height / step.height)).toBeLessThanOrEqual(2);
+        expect(before.width).toBeLessThanOrEqual(Math.ceil(Math.SQRT2 * step.width));
+        expect(before.height).toBeLessThanOrEqual(Math.ceil(Math.SQRT2 * step.height));
       });
     }),
   );

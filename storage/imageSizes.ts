@@ -7,9 +7,15 @@ export function fitWithin({ width, height }: Size, maxSide: number): Size {
   return { width: scaled(width), height: scaled(height) };
 }
 
-/** Sizes that end at `to` and never shrink a side by more than half, beyond which a bilinear resize skips pixels. */
+/**
+ * Sizes that end at `to`, each at most √2 times smaller than the last. One bilinear step would skip pixels, where
+ * these add up to the smooth resize that the model was fitted on.
+ */
 export function resizeSteps(from: Size, to: Size): Size[] {
-  if (from.width <= 2 * to.width && from.height <= 2 * to.height) return [to];
-  const before = { width: Math.min(from.width, 2 * to.width), height: Math.min(from.height, 2 * to.height) };
-  return [...resizeSteps(from, before), to];
+  const before = {
+    width: Math.min(from.width, Math.ceil(Math.SQRT2 * to.width)),
+    height: Math.min(from.height, Math.ceil(Math.SQRT2 * to.height)),
+  };
+  const isFirst = before.width === from.width && before.height === from.height;
+  return isFirst ? [to] : [...resizeSteps(from, before), to];
 }
