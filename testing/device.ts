@@ -6,10 +6,11 @@ import { pathToFileURL } from 'node:url';
 
 export type Fault = 'full' | 'kill';
 
+export const DATABASE_FILE = 'documents/SQLite/trade-estimate.db';
+
 const root = fs.mkdtempSync(join(tmpdir(), 'trade-estimate-'));
 
-let writes = 0;
-let fault: { kind: Fault; from: number } | undefined;
+let fault: { kind: Fault; allowed: number } | undefined;
 
 function erase() {
   fault = undefined;
@@ -36,6 +37,19 @@ export const device = {
           .sort()
       : [],
 
+  /** The files that have `text` in their bytes or their name. */
+  search: (text: string): string[] =>
+    device.files().filter((path) => path.includes(text) || fs.readFileSync(join(root, path)).includes(text)),
+
+  /** Copies everything on the device, and gives a function that puts it back. Quit the app before either. */
+  snapshot() {
+    const contents = device.files().map((path) => [path, fs.readFileSync(join(root, path))] as const);
+    return () => {
+      erase();
+      for (const [path, content] of contents) device.put(path, content);
+    };
+  },
+
   /** Puts a file there as another part of the phone would, and gives its URI. */
   put(path: string, content: Uint8Array | string): string {
     fs.mkdirSync(join(root, path, '..'), { recursive: true });
@@ -45,19 +59,20 @@ export const device = {
 
   /** After `allowed` more writes, a full disk refuses whatever needs room, and a kill refuses everything. */
   fail(kind: Fault, allowed = 0) {
-    fault = { kind, from: writes + allowed };
+    fault = { kind, allowed };
   },
   recover() {
     fault = undefined;
   },
-  writeCount: () => writes,
+  /** Whether the fault has refused a write yet. */
+  struck: () => fault !== undefined && fault.allowed < 0,
 
   /** The stand-ins call this before each change to the disk. */
   beforeWrite({ needsRoom }: { needsRoom: boolean }) {
-    const step = writes++;
-    if (!fault || step < fault.from) return;
-    if (fault.kind === 'kill') throw new Error('The app was killed');
-    if (needsRoom) throw new Error('write failed: ENOSPC (No space left on device)');
+    if (!fault || (fault.kind === 'full' && !needsRoom) || fault.allowed-- > 0) return;
+    throw new Error(
+      fault.kind === 'full' ? 'write failed: ENOSPC (No space left on device)' : 'The app was killed',
+    );
   },
 
   /** The storage stand-ins answer in microtasks, so they are done by the next turn of the event loop. */

@@ -16,7 +16,9 @@ const files = {
   // What a killed process wrote reaches the disk anyway.
   fsyncSync: nothing,
   writeSync(file: number, bytes: Uint8Array, offset: number, length: number, position: number) {
-    device.beforeWrite({ needsRoom: position + length > fs.fstatSync(file).size });
+    // The four bytes on either side of a page in the journal count as part of its write.
+    if (length > 4 || device.struck())
+      device.beforeWrite({ needsRoom: position + length > fs.fstatSync(file).size });
     return fs.writeSync(file, bytes, offset, length, position);
   },
   ftruncateSync(file: number, length: number) {
