@@ -7,7 +7,9 @@ function fromModule() {
   const asset = {
     uri: 'assets_bundled_resource',
     localUri: null as string | null,
+    downloaded: false,
     async downloadAsync() {
+      asset.downloaded = true;
       asset.localUri = device.put('bundle/asset', 'A bundled asset');
       return asset;
     },
