@@ -21,7 +21,10 @@ export async function inTransaction<T>(db: SQLiteDatabase, work: () => Promise<T
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
-    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    // SQLite may have rolled back by itself. In a browser, a commit that met a full disk only seems to have
+    // ended, and the next statement would complete it.
+    const rollback = (await db.isInTransactionAsync()) ? 'ROLLBACK' : 'BEGIN; ROLLBACK';
+    await db.execAsync(rollback).catch(() => undefined);
     throw error;
   }
 }
@@ -39,9 +42,21 @@ async function migrate(db: SQLiteDatabase) {
   );
 }
 
+/** Finalising a statement only repeats its failure, and the browser's build would put that in place of the cause. */
+function keepCauses(db: SQLiteDatabase) {
+  const prepare = db.prepareAsync.bind(db);
+  db.prepareAsync = async (source) => {
+    const statement = await prepare(source);
+    const finalise = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () => finalise().catch(() => undefined);
+    return statement;
+  };
+}
+
 async function connect() {
   if (!(await claim())) throw new AppError('openElsewhere');
   const db = await openDatabaseAsync('trade-estimate.db');
+  keepCauses(db);
   try {
     await migrate(db);
     return db;

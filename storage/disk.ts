@@ -36,7 +36,8 @@ export async function folderBytes(folder: string): Promise<number> {
 
 export const readBase64 = (path: string): Promise<string> => file(path).base64();
 
-/** A URI that images and the share sheet can read until it is released. */
+/** A URI that images and the share sheet can read until it is released. Rejects if the file is missing. */
 export async function open(path: string): Promise<{ uri: string; release: () => void }> {
+  if (!file(path).exists) throw new Error(`Missing file: ${path}`);
   return { uri: file(path).uri, release: () => undefined };
 }
