@@ -16,7 +16,8 @@ import { expect, test } from './support/test';
 
 async function openCapture(page: Page) {
   await openApp(page);
-  await createProject(page, { start: 'Start from photos' });
+  await createProject(page);
+  await button(page, 'Add photos').click();
   await expect(heading(page, 'Photograph the job')).toBeVisible();
 }
 

@@ -82,12 +82,13 @@ export function CaptureScreen({ project: { id, title } }: Props) {
         <FullHeightBody>
           <Refusals refusals={refusals} onDismiss={() => setRefusals([])} />
           {camera.denied && <CameraDenied />}
+          {/* Above the camera, so that the first photo does not move the shutter. */}
+          {run.length > 0 && <RunPhotos run={run} />}
           {camera.isOpen && focused ? (
             <Viewfinder onTaken={keep} onClose={camera.close} />
           ) : (
             !camera.denied && <LatestPhoto photo={run.at(-1)} />
           )}
-          {run.length > 0 && <RunPhotos run={run} />}
         </FullHeightBody>
       ) : (
         <LoadState error={error} retry={retry} />
