@@ -19,6 +19,11 @@ function phone(platform) {
     displayName: platform,
     testRegex: '\\.test\\.tsx?$',
     testPathIgnorePatterns: [...IGNORED, `<rootDir>/${PURE_FOLDERS}/`, '\\.pure\\.test\\.ts$'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro takes the source, whose gestures become worklets.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     transform: {
       ...preset.transform,
       '\\.tflite$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),

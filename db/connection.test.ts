@@ -115,12 +115,12 @@ describe('migrating', () => {
     }
   }
 
-  it.each<Fault>(['full', 'kill'])('makes a first database after a %s at any write', async (fault) => {
+  it.each<Fault>(['full', 'kill'])('makes a first database with fault “%s” at any write', async (fault) => {
     await interruptOpening(fault, async () => expect(await readHourlyRates()).toEqual({}));
   });
 
   it.each<Fault>(['full', 'kill'])(
-    'undoes every step of an upgrade after a %s at any write',
+    'undoes every step of an upgrade with fault “%s” at any write',
     async (fault) => {
       await fillDevice(await launchedStore());
       const before = await savedData();

@@ -1,4 +1,3 @@
-import { MODEL_VERSION } from '@/analysis/analysePhoto';
 import { storePdf } from '@/db/pdfs';
 import { insertPhoto } from '@/db/photos';
 import { BUILT_IN } from '@/domain/builtInCatalogue';
@@ -35,8 +34,8 @@ export async function addFullProject(
   const { id, clientName } = project.header;
   await dispatch(createEstimate(project));
   const analysis = {
-    modelVersion: MODEL_VERSION,
-    findings: [{ label: clientName, confidence: 0.875, count: 2 }],
+    modelVersion: clientName,
+    findings: [{ label: 'toilet', confidence: 0.875, count: 2 }],
   };
   const photos = [samplePhoto(id, { analysis }), samplePhoto(id)] as const;
   const jpeg = Buffer.concat([await fourColours(8, 6).jpeg().toBuffer(), Buffer.from(clientName)]);
