@@ -12,7 +12,9 @@ export type StoredPhoto = Pick<Photo, 'filePath' | 'width' | 'height'>;
 /** The whole photo squashed to `size`. It goes by way of a JPEG, since a phone's image library gives no pixels. */
 export async function readPixels(photo: StoredPhoto, size: Size) {
   const { uri, release } = await open(photo.filePath);
-  const resizing = resize(uri, resizeSteps(photo, size), { format: 'jpeg', quality: INPUT_QUALITY });
+  // Bilinear steps of √2 add up to the smooth resize that the model was fitted on.
+  const steps = resizeSteps(photo, size, Math.SQRT2);
+  const resizing = resize(uri, steps, { format: 'jpeg', quality: INPUT_QUALITY });
   const { bytes } = await usingCacheCopies(resizing).finally(release);
   const pixels = decodeRgb(bytes);
   // The phone's runtime would ignore an input of the wrong length, and answer for the photo before.

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 
-import { fitWithin } from './imageSizes';
+import { fitWithin, resizeSteps } from './imageSizes';
 import type { EncodedImage, Encoding, Size } from './imageTypes';
 
 // The manipulator's web build resamples in JavaScript, which would hold the screen for seconds on a large photo.
@@ -16,9 +16,15 @@ export function discard(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-async function stretch(image: ImageBitmap, size: Size, resizeQuality: ResizeQuality) {
-  const options = { resizeWidth: size.width, resizeHeight: size.height, resizeQuality };
-  return createImageBitmap(image, options).finally(() => image.close());
+/** Bilinear, as on Android. The browser would keep megabytes of mipmaps for each image at a higher quality. */
+async function stretch(original: ImageBitmap, steps: readonly Size[]) {
+  let image = original;
+  for (const { width, height } of steps) {
+    const before = image;
+    const options = { resizeWidth: width, resizeHeight: height, resizeQuality: 'low' } as const;
+    image = await createImageBitmap(before, options).finally(() => before.close());
+  }
+  return image;
 }
 
 async function encode(image: ImageBitmap, { format, quality }: Encoding) {
@@ -40,12 +46,9 @@ export async function reduce(uri: string, maxSide: number, encoding: Encoding): 
   const image = await createImageBitmap(await read(uri)).catch((error: unknown) => {
     throw new AppError('photoUnreadable', error);
   });
-  return encode(await stretch(image, fitWithin(image, maxSide), 'high'), encoding);
+  return encode(await stretch(image, resizeSteps(image, fitWithin(image, maxSide), 2)), encoding);
 }
 
 export async function resize(uri: string, steps: readonly Size[], encoding: Encoding): Promise<EncodedImage> {
-  let image = await createImageBitmap(await read(uri));
-  // 'low' is bilinear, as on Android.
-  for (const size of steps) image = await stretch(image, size, 'low');
-  return encode(image, encoding);
+  return encode(await stretch(await createImageBitmap(await read(uri)), steps), encoding);
 }

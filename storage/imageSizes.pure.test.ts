@@ -14,15 +14,15 @@ test.each([
   expect(fitWithin({ width: fromWidth, height: fromHeight }, 1280)).toEqual({ width, height });
 });
 
-test('resizing ends at the target, and no step shrinks a side by more than √2', () => {
+test('resizing ends at the target, and no step shrinks a side by more than the ratio', () => {
   fc.assert(
-    fc.property(size(5000), size(500), (from, to) => {
-      const steps = resizeSteps(from, to);
+    fc.property(size(5000), size(500), fc.constantFrom(Math.SQRT2, 2), (from, to, ratio) => {
+      const steps = resizeSteps(from, to, ratio);
       expect(steps.at(-1)).toEqual(to);
       steps.forEach((step, index) => {
         const before = steps[index - 1] ?? from;
-        expect(before.width).toBeLessThanOrEqual(Math.ceil(Math.SQRT2 * step.width));
-        expect(before.height).toBeLessThanOrEqual(Math.ceil(Math.SQRT2 * step.height));
+        expect(before.width).toBeLessThanOrEqual(Math.ceil(ratio * step.width));
+        expect(before.height).toBeLessThanOrEqual(Math.ceil(ratio * step.height));
       });
     }),
   );

@@ -7,15 +7,12 @@ export function fitWithin({ width, height }: Size, maxSide: number): Size {
   return { width: scaled(width), height: scaled(height) };
 }
 
-/**
- * Sizes that end at `to`, each at most √2 times smaller than the last. One bilinear step would skip pixels, where
- * these add up to the smooth resize that the model was fitted on.
- */
-export function resizeSteps(from: Size, to: Size): Size[] {
+/** Sizes that end at `to`, each at most `ratio` times smaller than the last. Above 2, a bilinear resize skips pixels. */
+export function resizeSteps(from: Size, to: Size, ratio: number): Size[] {
   const before = {
-    width: Math.min(from.width, Math.ceil(Math.SQRT2 * to.width)),
-    height: Math.min(from.height, Math.ceil(Math.SQRT2 * to.height)),
+    width: Math.min(from.width, Math.ceil(ratio * to.width)),
+    height: Math.min(from.height, Math.ceil(ratio * to.height)),
   };
   const isFirst = before.width === from.width && before.height === from.height;
-  return isFirst ? [to] : [...resizeSteps(from, before), to];
+  return isFirst ? [to] : [...resizeSteps(from, before, ratio), to];
 }
