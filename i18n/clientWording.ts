@@ -25,18 +25,20 @@ export function clientWording(view: ClientView) {
       { label: t('pdf.client'), text: [view.clientName, view.clientContact].filter(Boolean).join('\n') },
       { label: t('pdf.site'), text: view.siteAddress },
       { label: t('pdf.date'), text: longDate(view.date) },
-      { label: t('pdf.validUntil'), text: view.validUntil ? longDate(view.validUntil) : '' },
+      { label: t('editor.validUntil'), text: view.validUntil ? longDate(view.validUntil) : '' },
     ]),
     sums: [
-      sum(t('pdf.subtotal'), view.subtotal),
-      ...(markup ? [rated(t('pdf.markup'), markup), sum(t('pdf.taxable'), view.taxable)] : []),
+      sum(t('editor.totals.subtotal'), view.subtotal),
+      ...(markup
+        ? [rated(t('editor.totals.markup'), markup), sum(t('editor.totals.taxable'), view.taxable)]
+        : []),
       rated(company.taxLabel, tax),
     ],
     total: sum(t('common.total'), view.total),
     roundingNote: addsUpAsShown(view) ? null : t('pdf.rounding'),
     passages: filledIn([
       { label: t('pdf.notes'), text: view.notes },
-      { label: t('pdf.terms'), text: company.termsText },
+      { label: t('settings.termsText'), text: company.termsText },
     ]),
   };
 }

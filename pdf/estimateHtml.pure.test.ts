@@ -75,7 +75,7 @@ it('prints whatever was typed as text, and never as HTML', () => {
     '&#60;',
     '$&',
     '{{count}}',
-    '$t(pdf.terms)',
+    '$t(pdf.notes)',
   );
   fc.assert(
     fc.property(fc.string({ unit: fc.oneof(awkward, fc.string({ unit: 'grapheme' })) }), (typed) => {

@@ -72,7 +72,6 @@ h1 { font-size: 26px; line-height: 1.2; }
 .ruled { padding-top: 5px; border-top: 1px solid ${colours.ink}; }
 
 .head, .row, .totals, .passage, .acceptance { break-inside: avoid; }
-.totals, .acceptance { break-before: avoid; }
 
 @media screen { body { padding: 32px; } }
 @media screen and (max-width: 560px) {

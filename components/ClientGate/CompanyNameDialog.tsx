@@ -33,13 +33,7 @@ export function CompanyNameDialog({ onDone }: Props) {
       }
     >
       <Text colour="slate">{t('pdf.companyMessage')}</Text>
-      <FormField
-        control={control}
-        name="name"
-        label={t('pdf.companyName')}
-        autoCapitalize="words"
-        autoFocus
-      />
+      <FormField control={control} name="name" label={t('settings.name')} autoCapitalize="words" autoFocus />
     </Dialog>
   );
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -22,17 +23,6 @@ function Passage({ label, text }: Labelled) {
       </Text>
       <Text>{text}</Text>
     </View>
-  );
-}
-
-function Sum({ label, text, variant }: Labelled & { variant?: 'header' }) {
-  return (
-    <Row wrap spread accessible aria-label={`${label} ${text}`} role="group">
-      <Text variant={variant}>{label}</Text>
-      <Text variant={variant} style={styles.figure}>
-        {text}
-      </Text>
-    </Row>
   );
 }
 
@@ -72,9 +62,9 @@ export const Summary = memo(function Summary({ view }: Props) {
         ))}
         <View style={[styles.ruled, styles.sums]}>
           {sums.map((sum, index) => (
-            <Sum key={index} {...sum} />
+            <AmountRow key={index} label={sum.label} value={sum.text} />
           ))}
-          <Sum {...total} variant="header" />
+          <AmountRow strong label={total.label} value={total.text} />
           {roundingNote !== null && (
             <Text variant="detail" colour="muted">
               {roundingNote}
