@@ -2,8 +2,7 @@ import { File, FileMode } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
-import { AppError } from '@/domain/errors';
-
+import { refuseAsUnreadable } from './imageErrors';
 import type { EncodedImage, Encoding, Size } from './imageTypes';
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
@@ -19,6 +18,8 @@ export async function readStart(uri: string, maxBytes: number) {
 }
 
 export function discard(uri: string): void {
+  // For a file of unknown type, Android's picker gives the user's original instead of a copy.
+  if (!uri.startsWith('file:')) return;
   const file = new File(uri);
   if (file.exists) file.delete();
 }
@@ -35,11 +36,11 @@ async function encode(context: ImageManipulatorContext, { format, quality }: Enc
 export async function reduce(uri: string, maxSide: number, encoding: Encoding): Promise<EncodedImage> {
   // The manipulator alone would decode at full size, which is 200 MB for 50 megapixels.
   const image = await Image.loadAsync(uri, { maxWidth: maxSide, maxHeight: maxSide }).catch(
-    (error: unknown) => {
-      throw new AppError('photoUnreadable', error);
-    },
+    refuseAsUnreadable,
   );
   try {
+    // Android's manipulator throws on an animation.
+    if (image.isAnimated) refuseAsUnreadable();
     return await encode(ImageManipulator.manipulate(image), encoding);
   } finally {
     image.release();

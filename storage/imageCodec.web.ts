@@ -1,5 +1,4 @@
-import { AppError } from '@/domain/errors';
-
+import { refuseAsUnreadable } from './imageErrors';
 import { fitWithin, resizeSteps } from './imageSizes';
 import type { EncodedImage, Encoding, Size } from './imageTypes';
 
@@ -43,9 +42,7 @@ async function encode(image: ImageBitmap, { format, quality }: Encoding) {
 }
 
 export async function reduce(uri: string, maxSide: number, encoding: Encoding): Promise<EncodedImage> {
-  const image = await createImageBitmap(await read(uri)).catch((error: unknown) => {
-    throw new AppError('photoUnreadable', error);
-  });
+  const image = await createImageBitmap(await read(uri)).catch(refuseAsUnreadable);
   return encode(await stretch(image, resizeSteps(image, fitWithin(image, maxSide), 2)), encoding);
 }
 

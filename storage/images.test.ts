@@ -1,8 +1,10 @@
 import { truncateSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import fc from 'fast-check';
 import sharp from 'sharp';
 
+import { AppError } from '@/domain/errors';
 import { Bitmap } from '@/testing/bitmaps';
 import { device } from '@/testing/device';
 import { temporaryCopy } from '@/testing/photoSources';
@@ -82,6 +84,31 @@ test.each([
 ])('%s is refused as %s', async (_name, reason, make) => {
   await expect(preparePhoto(picked(await make()))).rejects.toMatchObject({ reason });
   expectNothingLeft();
+});
+
+test('a file that cannot be opened is refused', async () => {
+  const gone = { uri: device.uri('cache/ImagePicker/gone'), name: 'gone' };
+  await expect(preparePhoto(gone)).rejects.toMatchObject({ reason: 'photoUnreadable' });
+});
+
+test('any bytes after a known signature are refused with a cause', async () => {
+  const signatures = [
+    '\xff\xd8\xff',
+    '\x89PNG\r\n\x1a\n',
+    'GIF89a',
+    'RIFF\0\0\0\0WEBPVP8X',
+    '\0\0\0\x10ftypheic',
+  ];
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...signatures),
+      fc.uint8Array({ maxLength: 40 }),
+      async (start, rest) => {
+        const source = picked(Buffer.concat([Buffer.from(start, 'latin1'), rest]));
+        await expect(preparePhoto(source)).rejects.toBeInstanceOf(AppError);
+      },
+    ),
+  );
 });
 
 test('100 MB is taken, and a byte more is refused', async () => {

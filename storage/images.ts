@@ -5,6 +5,7 @@ import { LIMITS } from '@/domain/limits';
 import { createQueue } from '@/utils/createQueue';
 
 import { discard, readStart, reduce } from './imageCodec';
+import { refuseAsUnreadable } from './imageErrors';
 import type { ImageFormat, SourceImage } from './imageTypes';
 
 const PHOTO_SIDE = 1280;
@@ -18,11 +19,10 @@ const enqueue = createQueue();
 
 /** Refuses what is too large or no image, without decoding it. The content gives the type, never the name. */
 async function inspect(uri: string) {
-  const { start, fileBytes } = await readStart(uri, HEADER_BYTES);
+  const { start, fileBytes } = await readStart(uri, HEADER_BYTES).catch(refuseAsUnreadable);
   if (fileBytes === 0) throw new AppError('photoEmpty');
   if (fileBytes > LIMITS.maxPhotoMegabytes * 1e6) throw new AppError('photoTooManyBytes');
-  const header = imageDimensionsFromData(start);
-  if (!header) throw new AppError('photoUnreadable');
+  const header = imageDimensionsFromData(start) ?? refuseAsUnreadable();
   if (header.width * header.height > LIMITS.maxPhotoMegapixels * 1e6)
     throw new AppError('photoTooManyPixels');
   return header;
