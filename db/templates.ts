@@ -3,17 +3,12 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { foldForSearch } from '@/domain/search';
 import type { TemplateOutline } from '@/domain/templateCoverage';
 import type { LinkedLine } from '@/domain/templatePrices';
-import { computeTotals } from '@/domain/totals';
-import { TRADES, type DecimalText, type Template, type TemplateEstimate, type Trade } from '@/domain/types';
+import { summaryOf, type TemplateSummary } from '@/domain/templates';
+import { TRADES, type Template, type TemplateEstimate, type Trade } from '@/domain/types';
 
 import { withDatabase } from './connection';
 import { searchCondition, upsertRows, type Row } from './sql';
 import type { Transaction } from './transact';
-
-export type TemplateSummary = Pick<Template, 'id' | 'name' | 'trade' | 'currency' | 'lastUsedAt'> & {
-  itemCount: number;
-  total: DecimalText;
-};
 
 export interface TemplateQuery {
   search: string;
@@ -30,14 +25,13 @@ export async function readTemplate(db: SQLiteDatabase, id: string): Promise<Temp
   return row && { ...row, cataloguePrices: JSON.parse(row.cataloguePrices) as Template['cataloguePrices'] };
 }
 
-export const writeTemplate = (db: SQLiteDatabase, { header, items }: TemplateEstimate) =>
+export const writeTemplate = (db: SQLiteDatabase, template: TemplateEstimate) =>
   upsertRows(db, 'templates', [
     {
-      ...header,
-      itemCount: items.length,
-      total: computeTotals(items, header).total,
-      sortName: foldForSearch(header.name),
-      searchText: foldForSearch([header.name, ...items.map((item) => item.name)].join(' ')),
+      ...template.header,
+      ...summaryOf(template),
+      sortName: foldForSearch(template.header.name),
+      searchText: foldForSearch([template.header, ...template.items].map(({ name }) => name).join(' ')),
     },
   ]);
 
@@ -91,7 +85,7 @@ export async function readOutlines(trade: Trade): Promise<TemplateOutline[]> {
 /** The catalogue-linked lines of these templates, each with its item's price in the template's snapshot. */
 export const readLinkedLines = (templateIds: readonly string[]) =>
   withDatabase((db) =>
-    db.getAllAsync<LinkedLine & { templateId: string }>(
+    db.getAllAsync<LinkedLine>(
       `SELECT templates.id AS templateId, lineItems.id, lineItems.name, unit, unitPrice, catalogueItemId,
          snapshot.value AS savedPrice
        FROM templates JOIN lineItems ON ownerId = templates.id

@@ -8,6 +8,8 @@ const ITEM_NAMES = new Map(BUILT_IN.items.map((item) => [item.id, item.name]));
 
 export const findStarter = (id: string) => BUILT_IN.starters.find((starter) => starter.id === id);
 
+export const startersOf = (trade: Trade) => BUILT_IN.starters.filter((starter) => starter.trade === trade);
+
 /** By name or by item, with one trade's first. */
 export function searchStarters(search: string, first: Trade): StarterTemplate[] {
   const words = searchWords(search);

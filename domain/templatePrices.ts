@@ -5,6 +5,7 @@ import type { DecimalText, LineItem, PricedItem, TemplateEstimate } from './type
 type Catalogue = Record<string, PricedItem>;
 
 export interface LinkedLine extends Pick<LineItem, 'id' | 'name' | 'unit' | 'unitPrice'> {
+  templateId: string;
   catalogueItemId: string;
   /** What the catalogue charged when the line was saved. */
   savedPrice: DecimalText;

@@ -1,16 +1,38 @@
+import { itemKey } from './draftLines';
 import { withHeader } from './estimate';
 import { Exact } from './exact';
 import { LIMITS } from './limits';
+import { computeTotals } from './totals';
 import type {
+  Company,
   DecimalText,
   Estimate,
   Instant,
   LineItem,
   Pricing,
   ProjectEstimate,
+  Template,
   TemplateEstimate,
 } from './types';
 import type { TemplateDetails } from './validation';
+
+export type TemplateSummary = Pick<Template, 'id' | 'name' | 'trade' | 'currency' | 'lastUsedAt'> & {
+  itemCount: number;
+  total: DecimalText;
+};
+
+export function summaryOf({ header, items }: TemplateEstimate): TemplateSummary {
+  const { id, name, trade, currency, lastUsedAt } = header;
+  return {
+    id,
+    name,
+    trade,
+    currency,
+    lastUsedAt,
+    itemCount: items.length,
+    total: computeTotals(items, header).total,
+  };
+}
 
 export function scaledQuantity(
   { quantity, unit }: Pick<LineItem, 'quantity' | 'unit'>,
@@ -34,6 +56,12 @@ export const linesFromTemplate = (
     source: 'template',
     confidence: null,
   }));
+
+export const defaultPricing = (company: Company): Pricing => ({
+  currency: company.defaultCurrency,
+  markupPct: company.defaultMarkupPct,
+  taxPct: company.defaultTaxPct,
+});
 
 export const blankTemplate = (
   id: string,
@@ -77,6 +105,12 @@ export const startedFromTemplate = (
   ...withHeader(project, { markupPct: template.header.markupPct, taxPct: template.header.taxPct }),
   items: linesFromTemplate(template, '1', newId),
 });
+
+/** One visit has one call-out, so a `lot` that the estimate holds already is not inserted again. */
+export function withoutRepeatedLots(lines: readonly LineItem[], held: readonly LineItem[]): LineItem[] {
+  const heldLots = new Set(held.filter((line) => line.unit === 'lot').map(itemKey));
+  return lines.filter((line) => line.unit !== 'lot' || !heldLots.has(itemKey(line)));
+}
 
 /** "Tap swap (2)", shortened to fit. A number that the name has already is replaced. */
 export function numberedName(name: string, number: number): string {

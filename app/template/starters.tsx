@@ -1,0 +1,1 @@
+export { StartersScreen as default } from '@/components/StartersScreen/StartersScreen';
