@@ -1,6 +1,6 @@
 import type { Draft, DraftJob, DraftLine } from './draft';
 import { goesInOnce, itemKey } from './draftLines';
-import { withQuantity } from './lineItems';
+import { withMeasured } from './measuring';
 import { scaledQuantity } from './templates';
 import type { DecimalText, LineItem } from './types';
 
@@ -75,10 +75,7 @@ export const setCount =
 export const setQuantities =
   (quantities: Record<string, DecimalText>): DraftEdit =>
   (draft) =>
-    mapLines(draft, (line) => {
-      const quantity = quantities[line.id];
-      return quantity === undefined ? line : { ...line, ...withQuantity(line, quantity) };
-    });
+    mapLines(draft, (line) => withMeasured(line, quantities));
 
 /** An item costs the same in every job that lists it. */
 export const setPrice =

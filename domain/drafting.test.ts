@@ -189,6 +189,11 @@ describe('analysing again', () => {
     expect(added(tickJobs(['plumbing.tap-repair'], true)(draft))).toEqual([]);
   });
 
+  test('offers a job afresh when only its shared lot is left in the estimate', () => {
+    const estimateLines = added(draftOf('painting', [seen('door')])).filter(({ unit }) => unit === 'lot');
+    expect(added(draftOf('painting', [seen('door')], { estimateLines }))).toHaveLength(2);
+  });
+
   test('offers the rest of a job, unticked, where the user added its fixture by hand', () => {
     const draft = draftOf('plumbing', [seen('tap')], {
       estimateLines: [fromCatalogue('plumbing.mixer-tap')],

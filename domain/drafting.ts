@@ -45,6 +45,12 @@ const toDraftLine = (line: LineItem): DraftLine => ({
   perJob: line.unit === 'lot' || line.needsMeasure ? null : line.quantity,
 });
 
+/** Whether a line is particular to a thing. Hours and unlabelled `lot` items are common to many jobs. */
+function isAbout(line: LineItem, label: string): boolean {
+  const itemLabel = BUILT_IN.items.find(({ id }) => id === line.catalogueItemId)?.modelLabel;
+  return itemLabel ? itemLabel === label : line.unit !== 'hr' && line.unit !== 'lot';
+}
+
 function fromBuiltIn(job: Job, count: number, { prices, newId, estimateLines }: DraftSources): DraftJob {
   const lines = job.lines.flatMap(({ item, measured }) => {
     const priced = prices[item];
@@ -52,7 +58,7 @@ function fromBuiltIn(job: Job, count: number, { prices, newId, estimateLines }: 
     const line = lineFromCatalogue(newId(), priced);
     return toDraftLine({ ...line, source: 'ai', jobId: job.id, needsMeasure: measured !== undefined });
   });
-  const inEstimate = estimateLines.some((line) => line.jobId === job.id);
+  const inEstimate = estimateLines.some((line) => line.jobId === job.id && isAbout(line, job.modelLabel));
   return withCount(
     { id: job.id, name: job.name, templateCurrency: null, count: '1', inEstimate, lines },
     `${count}`,
@@ -68,12 +74,6 @@ const fromTemplate = (template: TemplateEstimate, { newId }: DraftSources): Draf
   inEstimate: false,
   lines: linesFromTemplate(template, '1', newId).map(toDraftLine),
 });
-
-/** Whether a line is particular to a thing. Hours and unlabelled `lot` items are common to many jobs. */
-function isAbout(line: LineItem, label: string): boolean {
-  const itemLabel = BUILT_IN.items.find(({ id }) => id === line.catalogueItemId)?.modelLabel;
-  return itemLabel ? itemLabel === label : line.unit !== 'hr' && line.unit !== 'lot';
-}
 
 /** Turns what was seen into priced jobs, each on its likeliest choice and ticked from 50%. */
 export function createDraft(sources: DraftSources): Draft {

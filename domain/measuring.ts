@@ -4,6 +4,7 @@ import { BUILT_IN, findJob } from './builtInCatalogue';
 import { Exact } from './exact';
 import type { Job, JobLine, MeasureKind } from './jobs';
 import { LIMITS } from './limits';
+import { withQuantity } from './lineItems';
 import type { DecimalText, LineItem, Unit } from './types';
 
 export type LengthUnit = 'metres' | 'feet';
@@ -147,4 +148,10 @@ export function applyMeasurement(
     quantities[line.id] = quantity.toString();
   }
   return { measurement: measurement.toString(), quantities };
+}
+
+/** The line with its new quantity, or the same line if `quantities` has none for it. */
+export function withMeasured<Line extends LineItem>(line: Line, quantities: Measured['quantities']): Line {
+  const quantity = quantities[line.id];
+  return quantity === undefined ? line : { ...line, ...withQuantity(line, quantity) };
 }

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FormField } from '@/components/ui/FormField';
+import { Toggle } from '@/components/ui/Toggle';
+import { setPrice } from '@/domain/draftEdits';
+import type { LineItem } from '@/domain/types';
+import { useRuledForm } from '@/hooks/useRuledForm';
+import { editableNumber } from '@/i18n/format';
+import { rules } from '@/i18n/rules';
+import { setUserPrice } from '@/redux/catalogueSlice';
+import { useAppDispatch } from '@/redux/hooks';
+
+import { useReview } from './reviewContext';
+
+interface Props {
+  line: LineItem;
+  onClose: () => void;
+}
+
+const PRICE = z.object({ price: rules.price });
+
+export function PriceDialog({ line, onClose }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { currency, edit } = useReview();
+  const [keep, setKeep] = useState(false);
+  const { control, formState, handleSubmit } = useRuledForm(PRICE, { price: editableNumber(line.unitPrice) });
+
+  const save = handleSubmit(async ({ price }) => {
+    if (keep && line.catalogueItemId !== null) await dispatch(setUserPrice(line.catalogueItemId, price));
+    edit(setPrice(line, price));
+    onClose();
+  });
+
+  return (
+    <Dialog
+      title={line.name}
+      unsaved={formState.isDirty}
+      onClose={onClose}
+      actions={
+        <Button
+          label={t('common.save')}
+          variant="main"
+          disabled={!formState.isValid}
+          onPress={() => save()}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="price"
+        label={t('review.pricePer', { unit: line.unit })}
+        suffix={currency}
+        numeric
+        autoFocus
+      />
+      {line.catalogueItemId !== null && (
+        <Toggle label={t('review.keepPrice')} value={keep} onChange={setKeep} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,69 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createEstimate, loadEstimate } from '@/redux/estimateThunks';
+import { setPreferences } from '@/redux/preferencesSlice';
+import type { Trade } from '@/domain/types';
+import { launchedStore } from '@/testing/launchedStore';
+import { photoSources } from '@/testing/photoSources';
+import { renderApp, settle } from '@/testing/renderApp';
+import { fourColours } from '@/testing/sampleImages';
+import { sampleProject } from '@/testing/samples';
+import { standInModel } from '@/testing/standInModel';
+
+async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function analyseOnePhoto(trade: Trade) {
+  const project = sampleProject({ trade }, []);
+  const store = await launchedStore();
+  await store.dispatch(setPreferences({ setupDone: true }));
+  await store.dispatch(createEstimate(project));
+  photoSources.library = { 'site.jpg': await fourColours().jpeg().toBuffer() };
+  await renderApp(`/project/${project.header.id}/capture`);
+  await press('Library');
+  await screen.findByText('Ready');
+  await press('Analyse');
+  await screen.findByText('Review suggestions');
+  return project.header.id;
+}
+
+async function storedLines(id: string) {
+  const { items } = await (await launchedStore()).dispatch(loadEstimate(id));
+  return items.map(({ quantity, unit, name }) => `${quantity} ${unit} ${name}`);
+}
+
+test('a photo becomes a draft, and what is ticked and half-typed goes into the estimate', async () => {
+  const id = await analyseOnePhoto('plumbing');
+  expect(await screen.findByRole('checkbox', { name: 'Tap: Replace tap' })).toBeChecked();
+  const unsure = screen.getByRole('checkbox', { name: 'Toilet: Replace toilet' });
+  expect(unsure).not.toBeChecked();
+  expect(within(unsure).getByText('37% Unsure')).toBeOnTheScreen();
+
+  await press('Basin: Replace basin', 'checkbox');
+  await press('Repair dripping tap', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Quantity of Tap cartridge or washer kit'), '2');
+  await press('Add to estimate');
+  expect(screen.queryByText('Review suggestions')).toBeNull();
+  expect(await storedLines(id)).toEqual(['2 each Tap cartridge or washer kit', '1 each Repair dripping tap']);
+});
+
+test('a room left unmeasured in the review is measured from the editor', async () => {
+  standInModel.see.mockResolvedValue([{ label: 'interior_room', confidence: 0.875 }]);
+  const id = await analyseOnePhoto('painting');
+  expect(await screen.findByText('3 still to measure')).toBeOnTheScreen();
+  await press('Add to estimate');
+
+  await press('Measure Interior wall paint');
+  for (const [name, size] of Object.entries({ Length: '4', Width: '3', Height: '2,4' }))
+    fireEvent.changeText(screen.getByLabelText(name), size);
+  await settle();
+  await press('Set quantities');
+  expect(await storedLines(id)).toEqual([
+    '7 L Interior wall paint',
+    '1 lot Drop sheets, tape and roller sleeves',
+    '30.26 m² Fill, sand and mask walls',
+    '30.26 m² Paint walls, two coats',
+  ]);
+});

@@ -1,0 +1,2 @@
+/** Lines up a row with the text beside a checkbox. */
+export const INDENT = 36;
