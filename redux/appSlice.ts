@@ -59,9 +59,13 @@ export const deleteAllData = (): AppThunk => async (dispatch) => {
   // Saved any later, a half-typed value would outlive the rest.
   await flushPendingEdits();
   await eraseAll();
-  dispatch(dataErased());
-  await dispatch(load());
-  await tidy();
+  try {
+    // First launch must not show while a photo is still there.
+    await tidy();
+  } finally {
+    dispatch(dataErased());
+    await dispatch(load());
+  }
 };
 
 export const fetchStorageUsage = (): AppThunk<StorageUsage> => () => readStorageUsage();
