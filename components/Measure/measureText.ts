@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { decimal } from '@/i18n/format';
 
 /** 1 for a length, 2 for an area and 3 for a volume. */
-export type Power = 1 | 2 | 3;
+type Power = 1 | 2 | 3;
 
 const SUPERSCRIPTS = { 1: '', 2: '²', 3: '³' };
 
