@@ -1,6 +1,7 @@
 import { Exact } from './exact';
 import { LIMITS } from './limits';
 import type { DecimalText, LineItem, PricedItem, Unit } from './types';
+import type { LineItemFields } from './validation';
 
 const MEASURED_UNITS: readonly Unit[] = ['m', 'm²', 'm³', 'L'];
 
@@ -55,3 +56,11 @@ export const putLine = (lines: readonly LineItem[], line: LineItem): LineItem[] 
   lines.some(({ id }) => id === line.id)
     ? lines.map((old) => (old.id === line.id ? line : old))
     : [...lines, line];
+
+/** A line in another unit no longer follows its job's measurement or its catalogue item's price. */
+export function withFields(line: LineItem, fields: LineItemFields): LineItem {
+  const edited = { ...line, ...fields };
+  if (fields.unit !== line.unit)
+    return { ...edited, needsMeasure: false, jobId: null, catalogueItemId: null };
+  return fields.quantity === line.quantity ? edited : withQuantity(edited, fields.quantity);
+}

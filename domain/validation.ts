@@ -96,6 +96,11 @@ export function createRules(localDecimal: string) {
     paragraph,
     quantity,
     price,
+    optionalPrice: z
+      .string()
+      .trim()
+      .pipe(z.union([price, z.literal('')], 'priceRange')),
+    userPrice: z.object({ price }),
     markupPct,
     taxPct,
     projectDetails: z.object({

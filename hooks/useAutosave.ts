@@ -98,7 +98,11 @@ export function useAutosave(options: AutosaveOptions) {
   }
 
   return {
-    input: { value: typed ?? (numeric ? editableNumber(value) : value), onChangeText, onBlur: () => void finish() },
+    input: {
+      value: typed ?? (numeric ? editableNumber(value) : value),
+      onChangeText,
+      onBlur: () => void finish(),
+    },
     error,
     finish,
   };

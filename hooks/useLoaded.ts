@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { describeError } from '@/i18n/describeError';
-import { useAppDispatch } from '@/redux/hooks';
-import type { AppThunk } from '@/redux/store';
+import { useAppDispatch, useAppSelector } from '@/redux/hooks';
+import type { AppThunk, RootState } from '@/redux/store';
 
 export interface Loaded<Data> {
   /** The latest result, kept while a newer one loads. */
@@ -12,10 +12,14 @@ export interface Loaded<Data> {
   retry: () => void;
 }
 
-/** Runs the memoised `load` while the screen is in front: on return to it, and when `load` or `revision` changes. */
-export function useLoaded<Data>(load: () => AppThunk<Data>, revision = 0): Loaded<Data> {
+export type SelectRevision = (state: RootState) => unknown;
+
+/** Runs the memoised `load` while the screen is in front: on return to it, and when `load` or the revision changes. */
+export function useLoaded<Data>(load: () => AppThunk<Data>, selectRevision?: SelectRevision): Loaded<Data> {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
+  // A screen in the background is spared a render for every change.
+  const revision = useAppSelector((state) => (focused ? selectRevision?.(state) : undefined));
   const [attempt, setAttempt] = useState(0);
   const [{ data, error }, setResult] = useState<Partial<Omit<Loaded<Data>, 'retry'>>>({});
 

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import type { AppThunk } from '@/redux/store';
 
-import { useLoaded, type Loaded } from './useLoaded';
+import { useLoaded, type Loaded, type SelectRevision } from './useLoaded';
 
 const FIRST_PAGE = 16;
 
@@ -11,12 +11,15 @@ export interface PagedRows<Row> extends Loaded<Row[]> {
 }
 
 /** Reads only as many rows as have been scrolled to. A new `load`, as for a new search, starts again from the top. */
-export function usePagedList<Row>(load: (limit: number) => AppThunk<Row[]>, revision: number): PagedRows<Row> {
+export function usePagedList<Row>(
+  load: (limit: number) => AppThunk<Row[]>,
+  selectRevision: SelectRevision,
+): PagedRows<Row> {
   const [grown, setGrown] = useState({ load, limit: FIRST_PAGE });
   const limit = grown.load === load ? grown.limit : FIRST_PAGE;
   const loaded = useLoaded(
     useCallback(() => load(limit), [load, limit]),
-    revision,
+    selectRevision,
   );
   const loadMore = () => {
     if ((loaded.data?.length ?? 0) >= limit) setGrown({ load, limit: limit * 2 });

@@ -21,3 +21,8 @@ export const longDate = (date: CalendarDate | Instant) => format(parseISO(date),
 export const shortDate = (date: CalendarDate | Instant) => format(parseISO(date), 'd MMM yyyy');
 
 export const calendarDate = (moment: Date): CalendarDate => format(moment, 'yyyy-MM-dd');
+
+export const fileSize = (bytes: number) =>
+  bytes < 1e6
+    ? t('settings.kilobytes', { size: String(Math.ceil(bytes / 1e3)) })
+    : t('settings.megabytes', { size: (bytes / 1e6).toFixed(1) });

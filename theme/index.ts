@@ -34,7 +34,15 @@ export const space = { xs: 4, s: 6, m: 8, l: 12, xl: 16, xxl: 24 } as const;
 
 export const radii = { card: 5, tile: 8, dialog: 10, floating: 12, panel: 15, round: 999 } as const;
 
-export const sizes = { touch: 44, field: 50, icon: 24, smallIcon: 18, photoWidth: 90, photoHeight: 110, page: 720 } as const;
+export const sizes = {
+  touch: 44,
+  field: 50,
+  icon: 24,
+  smallIcon: 18,
+  photoWidth: 90,
+  photoHeight: 110,
+  page: 720,
+} as const;
 
 export const shadows = {
   card: '0 0 7px rgba(0, 0, 0, 0.2)',
@@ -42,7 +50,12 @@ export const shadows = {
   floating: '0 1px 8px rgba(0, 0, 0, 0.35)',
 } as const;
 
-export const fonts = { regular: 'Roboto-400', medium: 'Roboto-500', semibold: 'Roboto-600', bold: 'Roboto-700' } as const;
+export const fonts = {
+  regular: 'Roboto-400',
+  medium: 'Roboto-500',
+  semibold: 'Roboto-600',
+  bold: 'Roboto-700',
+} as const;
 
 export const typography = {
   display: { fontFamily: fonts.semibold, fontSize: 28 },

@@ -4,5 +4,7 @@ import { StyleSheet } from 'react-native';
 import picture from '@/assets/images/backdrop.png';
 
 export function Backdrop() {
-  return <Image source={picture} contentFit="fill" alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image source={picture} contentFit="fill" alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+  );
 }

@@ -34,7 +34,11 @@ export function Button({ label, icon, variant = 'tile', layout = 'row', style, .
     <Tappable aria-label={label} {...props} style={[styles.button, styles[variant], styles[layout], style]}>
       {(busy) => (
         <>
-          {icon && <View style={styles.glyph}>{busy ? <Spinner colour={ink} /> : <Icon name={icon} colour={ink} />}</View>}
+          {icon && (
+            <View style={styles.glyph}>
+              {busy ? <Spinner colour={ink} /> : <Icon name={icon} colour={ink} />}
+            </View>
+          )}
           {layout !== 'icon' && (
             <Text variant={layout === 'row' ? 'title' : 'figure'} colour={ink} centred>
               {label}

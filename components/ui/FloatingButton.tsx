@@ -16,6 +16,11 @@ export function FloatingButton({ grow, style, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  floating: { minHeight: sizes.field, flexShrink: 1, borderRadius: radii.floating, boxShadow: shadows.floating },
+  floating: {
+    minHeight: sizes.field,
+    flexShrink: 1,
+    borderRadius: radii.floating,
+    boxShadow: shadows.floating,
+  },
   grow: { flex: 1 },
 });

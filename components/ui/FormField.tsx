@@ -7,13 +7,20 @@ import { separators } from '@/i18n/locale';
 
 import { Field, type FieldProps } from './Field';
 
-interface Props<Typed extends FieldValues, Stored> extends Omit<FieldProps, 'value' | 'onChangeText' | 'error'> {
+interface Props<Typed extends FieldValues, Stored> extends Omit<
+  FieldProps,
+  'value' | 'onChangeText' | 'error'
+> {
   control: Control<Typed, unknown, Stored>;
   name: FieldPathByValue<Typed, string>;
 }
 
 /** A text or number field of a `useRuledForm`. */
-export function FormField<Typed extends FieldValues, Stored>({ control, name, ...props }: Props<Typed, Stored>) {
+export function FormField<Typed extends FieldValues, Stored>({
+  control,
+  name,
+  ...props
+}: Props<Typed, Stored>) {
   const { field, fieldState } = useController({ control, name });
 
   function showWhatWasUnderstood() {

@@ -28,7 +28,15 @@ export function Header({ title, subtitle, tab, actions, toolbar }: HeaderProps) 
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={[pageWidth, styles.content]}>
         <Row style={styles.bar}>
-          {!tab && <Button label={t('common.back')} icon="arrow-left" layout="icon" variant="plain" onPress={goBack} />}
+          {!tab && (
+            <Button
+              label={t('common.back')}
+              icon="arrow-left"
+              layout="icon"
+              variant="plain"
+              onPress={goBack}
+            />
+          )}
           <View style={[styles.titles, tab && styles.inset]}>
             <Text variant="header" role="heading" numberOfLines={1}>
               {title}

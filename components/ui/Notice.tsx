@@ -14,7 +14,11 @@ interface Props {
 }
 
 /** A sentence with an icon, inside a card or dialog. */
-export function Notice({ children, warning, icon = warning ? 'alert-outline' : 'information-outline' }: Props) {
+export function Notice({
+  children,
+  warning,
+  icon = warning ? 'alert-outline' : 'information-outline',
+}: Props) {
   return (
     <Row style={warning && styles.warning}>
       <Icon name={icon} size={sizes.smallIcon} colour={warning ? 'amber' : 'muted'} />

@@ -46,7 +46,13 @@ export function useScrollContentStyle() {
 }
 
 export function ScrollBody(props: ScrollViewProps) {
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useScrollContentStyle()} {...props} />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useScrollContentStyle()}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

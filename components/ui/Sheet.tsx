@@ -63,8 +63,19 @@ export function Sheet({ title, onClose, tall, children }: Props) {
 
 const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colours.scrim },
-  sheet: { borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel, backgroundColor: colours.white },
-  handle: { alignSelf: 'center', width: 40, height: 4, margin: space.m, borderRadius: radii.round, backgroundColor: colours.grey },
+  sheet: {
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colours.white,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: space.m,
+    borderRadius: radii.round,
+    backgroundColor: colours.grey,
+  },
   fill: { flex: 1 },
   heading: { flexShrink: 0, paddingHorizontal: space.l, paddingBottom: space.m },
 });

@@ -10,5 +10,11 @@ interface Props {
 
 export function Spinner({ colour = 'coralBright', large }: Props) {
   const { t } = useTranslation();
-  return <ActivityIndicator color={colours[colour]} size={large ? 'large' : 'small'} aria-label={t('common.loading')} />;
+  return (
+    <ActivityIndicator
+      color={colours[colour]}
+      size={large ? 'large' : 'small'}
+      aria-label={t('common.loading')}
+    />
+  );
 }

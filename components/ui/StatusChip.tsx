@@ -12,7 +12,7 @@ interface Props {
   status: Status;
 }
 
-export const STATUS_LOOKS: Record<Status, { icon: IconName; colour: Colour }> = {
+const STATUS_LOOKS: Record<Status, { icon: IconName; colour: Colour }> = {
   Draft: { icon: 'pencil-outline', colour: 'muted' },
   Sent: { icon: 'send-outline', colour: 'amber' },
   Accepted: { icon: 'check-decagram', colour: 'green' },

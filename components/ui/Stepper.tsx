@@ -25,7 +25,12 @@ const DIGIT_WIDTH = 10;
 
 export function Stepper({ name, value, unit, onChange }: Props) {
   const { t } = useTranslation();
-  const { input, error, finish } = useAutosave({ value, rule: rules.quantity, numeric: true, onSave: onChange });
+  const { input, error, finish } = useAutosave({
+    value,
+    rule: rules.quantity,
+    numeric: true,
+    onSave: onChange,
+  });
 
   async function step(direction: 1 | -1) {
     const current = await finish();
@@ -56,7 +61,11 @@ export function Stepper({ name, value, unit, onChange }: Props) {
           inputMode="decimal"
           returnKeyType="done"
           selectTextOnFocus
-          style={[styles.input, { width: (input.value.length + 2) * DIGIT_WIDTH }, error !== undefined && styles.invalid]}
+          style={[
+            styles.input,
+            { width: (input.value.length + 2) * DIGIT_WIDTH },
+            error !== undefined && styles.invalid,
+          ]}
         />
         <Text variant="detail" colour="muted" style={styles.unit}>
           {unit}
@@ -71,7 +80,13 @@ const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
   row: { gap: 0 },
   step: { padding: space.xs },
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.card, backgroundColor: colours.grey },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colours.grey,
+  },
   plus: { backgroundColor: colours.greenBright },
   input: {
     ...typography.title,

@@ -49,6 +49,6 @@ export function StoredImage({ path, label, fit = 'cover', style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', backgroundColor: colours.white },
   missing: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.field },
 });

@@ -11,10 +11,18 @@ import { Text } from './Text';
 
 const ABOVE_FLOATING_BUTTONS = 124;
 
-function renderToast({ type, text1, props: { action }, isVisible }: ToastConfigParams<{ action?: ToastAction }>) {
+function renderToast({
+  type,
+  text1,
+  props: { action },
+  isVisible,
+}: ToastConfigParams<{ action?: ToastAction }>) {
   if (!isVisible) return null;
   return (
-    <Row role="alert" style={[styles.toast, type === 'problem' && styles.problem, !action && styles.seeThrough]}>
+    <Row
+      role="alert"
+      style={[styles.toast, type === 'problem' && styles.problem, !action && styles.seeThrough]}
+    >
       <Text variant="title" colour="white">
         {text1}
       </Text>
@@ -35,7 +43,15 @@ const config: ToastConfig = { done: renderToast, problem: renderToast };
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} type="done" position="bottom" swipeable={false} bottomOffset={bottom + ABOVE_FLOATING_BUTTONS} />;
+  return (
+    <Toast
+      config={config}
+      type="done"
+      position="bottom"
+      swipeable={false}
+      bottomOffset={bottom + ABOVE_FLOATING_BUTTONS}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

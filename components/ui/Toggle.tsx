@@ -15,9 +15,19 @@ interface Props {
 /** A switch whose whole row is the target. */
 export function Toggle({ label, value, onChange }: Props) {
   return (
-    <Tappable role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Text variant="input">{label}</Text>
-      <Icon name={value ? 'toggle-switch' : 'toggle-switch-off'} colour={value ? 'green' : 'muted'} size={48} />
+      <Icon
+        name={value ? 'toggle-switch' : 'toggle-switch-off'}
+        colour={value ? 'green' : 'muted'}
+        size={48}
+      />
     </Tappable>
   );
 }

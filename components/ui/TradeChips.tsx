@@ -14,6 +14,10 @@ interface Props {
 
 export function TradeChips({ filter, ...props }: Props) {
   const { t } = useTranslation();
-  const options = TRADES.map((value) => ({ value, label: t(`common.trades.${value}`), icon: TRADE_ICONS[value] }));
+  const options = TRADES.map((value) => ({
+    value,
+    label: t(`common.trades.${value}`),
+    icon: TRADE_ICONS[value],
+  }));
   return <Chips {...props} label={t('common.trade')} options={options} hideLabel={filter} scroll={filter} />;
 }

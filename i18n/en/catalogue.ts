@@ -1,1 +1,20 @@
-export const catalogue = {} as const;
+export const catalogue = {
+  search: 'Search the catalogue',
+  itemDetail: '{{trade}} · {{kind}}',
+  per: 'per {{unit}}',
+  each: 'each',
+  myPrice: 'My price',
+  myItem: 'My item',
+  myRate: 'My rate',
+  typicalRate: '{{rate}} (typical)',
+  hourlyRateOf: '{{trade}} hourly rate',
+  hourlyRateHint: 'Reprices this trade’s built-in labour, except where you have set your own price.',
+  typicalPrices: 'Built-in prices are typical US figures, used as they are in any currency.',
+  typicalPrice: 'Typical US price: {{price}} / {{unit}}',
+  reset: 'Reset',
+  newItem: 'New item',
+  editItem: 'Edit item',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'Estimates and templates that use it keep their lines.',
+  saved: 'Saved {{name}}',
+} as const;

@@ -1,1 +1,21 @@
-export const projects = {} as const;
+export const projects = {
+  search: 'Search by client or title',
+  filter: 'Status',
+  all: 'All',
+  empty: 'No projects yet',
+  emptyHint: 'Photograph the job, and this phone drafts the estimate. No signal needed.',
+  noneWithStatus: 'No {{status}} projects',
+  showAll: 'Show all',
+  new: 'New Project',
+  noClient: 'No client yet',
+  delete: 'Delete project',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteMessage: 'Its photos, items, signature and PDF are deleted for good.',
+  title: 'Title',
+  clientName: 'Client name',
+  clientContact: 'Client phone or email',
+  siteAddress: 'Site address',
+  fromPhotos: 'Start from photos',
+  fromTemplate: 'Start from template',
+  blank: 'Blank',
+} as const;

@@ -4,7 +4,9 @@ import sharp from 'sharp';
 import { colours } from '../../theme';
 
 const svg = (width: number, height: number, body: string) =>
-  sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`));
+  sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`),
+  );
 
 // An estimate sheet inside a camera's framing corners.
 const mark = (corners: string, sheet: string, lines: string, scale: number) => `
@@ -28,7 +30,11 @@ const street = `
   <rect width="195" height="422" fill="#FFF" opacity=".3"/>`;
 
 const images = {
-  icon: svg(1024, 1024, `<rect width="1024" height="1024" fill="${colours.coralBright}"/>${mark(colours.white, colours.white, colours.slate, 1)}`).removeAlpha(),
+  icon: svg(
+    1024,
+    1024,
+    `<rect width="1024" height="1024" fill="${colours.coralBright}"/>${mark(colours.white, colours.white, colours.slate, 1)}`,
+  ).removeAlpha(),
   mark: svg(1024, 1024, mark(colours.coralBright, colours.ink, colours.white, 0.62)),
   backdrop: svg(195, 422, street).blur(11),
 };
