@@ -85,7 +85,11 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'expo/fetch', message: OFFLINE },
-        { name: 'expo-file-system/legacy', message: OFFLINE },
+        {
+          name: 'expo-file-system/legacy',
+          allowImportNames: ['deleteAsync', 'getInfoAsync', 'readDirectoryAsync'],
+          message: OFFLINE,
+        },
         {
           name: 'react-native',
           importNames: ['Alert', 'Platform'],
@@ -94,6 +98,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // This reads only the blob: and data: URLs of picked photos.
+  { files: ['storage/imageCodec.web.ts'], rules: { 'no-restricted-globals': 'off' } },
   mayNotImport(
     ['domain'],
     APP.filter((folder) => folder !== 'domain'),

@@ -22,6 +22,7 @@ interface Edit {
   text: string;
   original: string;
   saved: string;
+  saving?: string;
 }
 
 /** A field that saves by itself: after a pause, on leaving it, and whenever pending edits are flushed. */
@@ -43,6 +44,7 @@ export function useAutosave(options: AutosaveOptions) {
     // "25" may have been saved on the way to an invalid "250", and was never meant.
     const target = parsed.success ? parsed.data : current.original;
     if (target === current.saved) return parsed.success;
+    current.saving = target;
     try {
       if ((await options.onSave(target)) === false) {
         forget();
@@ -68,6 +70,11 @@ export function useAutosave(options: AutosaveOptions) {
 
   const parsed = typed === null ? undefined : rule.safeParse(typed);
   const error = describeProblem(parsed?.error?.issues[0]?.message);
+
+  // On a phone, tapping a button leaves the field focused, so a value set from outside must replace the text.
+  useEffect(() => {
+    if (edit.current && ![edit.current.saved, edit.current.saving].includes(value)) forget();
+  }, [value]);
 
   const latest = useRef({ save, error });
   useEffect(() => {

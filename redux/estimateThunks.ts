@@ -11,6 +11,7 @@ import { confirm } from '@/utils/prompts';
 
 import { estimateLoaded, estimateStored, selectEstimate } from './estimatesSlice';
 import { estimateDeleted } from './events';
+import { noteCataloguePrices } from './priceSnapshot';
 import type { AppThunk } from './store';
 
 /** Further writes that succeed or fail together with the estimate's. */
@@ -38,8 +39,9 @@ const requireEstimate =
   };
 
 const store =
-  (estimate: Estimate, stored: Estimate | null, alongside?: Alongside): AppThunk =>
+  (given: Estimate, stored: Estimate | null, alongside?: Alongside): AppThunk =>
   async (dispatch) => {
+    const estimate = await noteCataloguePrices(given);
     await transact(async (transaction) => {
       await writeEstimate(transaction, estimate, stored);
       await alongside?.(transaction);

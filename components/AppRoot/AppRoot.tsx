@@ -8,9 +8,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { PromptHost } from '@/components/ui/PromptHost';
+import { enterBackground } from '@/redux/appSlice';
 import { createStore } from '@/redux/store';
 import { fontFiles } from '@/theme/fontFiles';
-import { flushPendingEdits } from '@/utils/pendingEdits';
 
 import { LaunchGate } from './LaunchGate';
 
@@ -25,10 +25,10 @@ export function AppRoot({ children }: Props) {
   useEffect(() => {
     // The system may end the app at any time once it is in the background.
     const listener = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') void flushPendingEdits();
+      if (state !== 'active') void store.dispatch(enterBackground());
     });
     return () => listener.remove();
-  }, []);
+  }, [store]);
 
   return (
     <Provider store={store}>

@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     pointerEvents: 'box-none',
   },
-  hidden: { display: 'none' },
+  // Still mounted, since a dialog that one of its buttons opened may be what has the keyboard.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

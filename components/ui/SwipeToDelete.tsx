@@ -6,6 +6,7 @@ import { colours, radii, space } from '@/theme';
 import { showError } from '@/utils/toast';
 
 import { Icon } from './Icon';
+import { Swiping } from './Tappable';
 
 interface Props {
   onDelete: () => Promise<unknown>;
@@ -37,15 +38,13 @@ export function SwipeToDelete({ onDelete, children }: Props) {
         <View style={styles.bin}>{swiping && <Icon name="delete-outline" colour="white" />}</View>
       )}
     >
-      {/* A mouse swipe would otherwise end as a click on the row. */}
-      <View style={swiping && styles.inert}>{children}</View>
+      <Swiping value={swiping}>{children}</Swiping>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  inert: { pointerEvents: 'none' },
   bin: {
     width: BIN_WIDTH,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, useContext, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes } from '@/theme';
@@ -12,13 +12,17 @@ export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' 
   children?: ReactNode | ((busy: boolean) => ReactNode);
 }
 
+/** True inside a row that is being swiped, since a mouse swipe ends as a click on it. */
+export const Swiping = createContext(false);
+
 /** Everything that can be tapped goes through this. */
 export function Tappable({ onPress, style, children, disabled, role = 'button', ...props }: TappableProps) {
+  const swiping = useContext(Swiping);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
   async function press() {
-    if (running.current) return;
+    if (running.current || swiping) return;
     tapFeedback();
     try {
       const result = onPress?.();
