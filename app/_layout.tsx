@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { AppRoot } from '@/components/AppRoot/AppRoot';
+import { ScreenBoundary } from '@/components/AppRoot/ScreenBoundary';
 
 export { CrashScreen as ErrorBoundary } from '@/components/AppRoot/CrashScreen';
 
@@ -10,7 +11,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppRoot>
-      <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+      <Stack
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      />
     </AppRoot>
   );
 }

@@ -7,6 +7,7 @@ export { expect };
 /** Every test runs on the exported app, and fails on a request to another origin or an uncaught error. */
 export const test = base.extend<{ guard: void }, { origin: string }>({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const server = await serve('dist/web');
       await use(server.origin);
