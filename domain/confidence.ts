@@ -1,4 +1,4 @@
-export type ConfidenceBand = 'high' | 'medium' | 'low';
+type ConfidenceBand = 'high' | 'medium' | 'low';
 
 /** Floored, so that the figure never overstates. The nudge keeps 0.58 × 100 from flooring to 57. */
 export const confidencePercent = (confidence: number) => Math.floor(confidence * 100 + 1e-9);

@@ -3,7 +3,7 @@ import type { DecimalText, LineItem, Pricing } from './types';
 
 type PricedLine = Pick<LineItem, 'quantity' | 'unitPrice'>;
 
-export interface Totals {
+interface Totals {
   subtotal: DecimalText;
   markup: DecimalText;
   taxable: DecimalText;

@@ -9,7 +9,7 @@ import { paperFor } from './paper';
 import { stylesheet, type Fonts } from './stylesheet';
 
 /** In base64. The images are PNGs. */
-export interface Embedded {
+interface Embedded {
   fonts: Fonts;
   logo: string | null;
   signature: string | null;

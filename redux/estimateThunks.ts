@@ -15,7 +15,7 @@ import { noteCataloguePrices } from './priceSnapshot';
 import type { AppThunk } from './store';
 
 /** Further writes that succeed or fail together with the estimate's. */
-type Alongside = (transaction: Transaction) => Promise<unknown>;
+export type Alongside = (transaction: Transaction) => Promise<unknown>;
 
 // Each change starts from the result of the one before it.
 const enqueue = createQueue();

@@ -8,7 +8,7 @@ import type { AppThunk } from './store';
 import { findPriceChanges } from './templatePriceThunks';
 
 export type ListedTemplate = TemplateSummary & { pricesChanged: boolean };
-export type OfferedTemplate = TemplateSummary & { group: 'ownTrade' | 'otherTrades' | 'starters' };
+type OfferedTemplate = TemplateSummary & { group: 'ownTrade' | 'otherTrades' | 'starters' };
 
 /** The Templates tab's rows, in trade order. */
 export const searchTemplates =

@@ -1,5 +1,5 @@
 import { deleteTemplate, listTemplatesNamed } from '@/db/templates';
-import { transact, type Transaction } from '@/db/transact';
+import { transact } from '@/db/transact';
 import { withHeader } from '@/domain/estimate';
 import { blankTemplate, defaultPricing, numberedName, templateFromEstimate } from '@/domain/templates';
 import type { TemplateEstimate } from '@/domain/types';
@@ -8,15 +8,12 @@ import { t } from '@/i18n';
 import { newId } from '@/utils/newId';
 import { choose } from '@/utils/prompts';
 
-import { createEstimate, deleteEstimate, editEstimate, loadEstimate } from './estimateThunks';
+import { createEstimate, deleteEstimate, editEstimate, loadEstimate, type Alongside } from './estimateThunks';
 import { estimateDeleted } from './events';
 import type { AppThunk } from './store';
 import { loadTemplate } from './templateThunks';
 
-type Write = (
-  template: TemplateEstimate,
-  alongside?: (transaction: Transaction) => Promise<unknown>,
-) => AppThunk<unknown>;
+type Write = (template: TemplateEstimate, alongside?: Alongside) => AppThunk<unknown>;
 
 const namesakeOf = async (name: string, ownId: string) =>
   (await listTemplatesNamed([name])).find(({ id }) => id !== ownId);

@@ -1,4 +1,4 @@
-export interface PromptOption<Value> {
+interface PromptOption<Value> {
   value: Value;
   label: string;
   danger?: boolean;

@@ -1,18 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { TappableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import type { ProjectEstimate } from '@/domain/types';
 import { longDate } from '@/i18n/format';
-import { space } from '@/theme';
-import { TRADE_ICONS } from '@/theme/tradeIcons';
 
 import { DetailsDialog } from './DetailsDialog';
+import { FactsCard } from './FactsCard';
 
 interface Props {
   project: ProjectEstimate;
@@ -31,35 +25,21 @@ export function DetailsCard({ project: { header, signature } }: Props) {
     .join(' · ');
   return (
     <>
-      <TappableCard
-        aria-label={t('editor.editDetails')}
-        accessibilityHint={`${header.clientName} ${facts}`}
-        onPress={() => setEditing(true)}
+      <FactsCard
+        label={t('editor.editDetails')}
+        trade={header.trade}
+        title={header.clientName || t('editor.addClient')}
+        titleColour={header.clientName ? 'ink' : 'coral'}
+        detail={facts}
+        onEdit={() => setEditing(true)}
       >
-        <Row style={styles.row}>
-          <Icon name={TRADE_ICONS[header.trade]} />
-          <View style={styles.facts}>
-            <Text variant="title" colour={header.clientName ? 'ink' : 'coral'}>
-              {header.clientName || t('editor.addClient')}
-            </Text>
-            <Text variant="detail" colour="muted">
-              {facts}
-            </Text>
-          </View>
-          <Icon name="pencil-outline" colour="muted" />
-        </Row>
         {signature && (
           <Notice icon="draw-pen">
             {t('editor.signedBy', { name: signature.signerName, date: longDate(signature.signedOn) })}
           </Notice>
         )}
-      </TappableCard>
+      </FactsCard>
       {editing && <DetailsDialog project={header} onClose={() => setEditing(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: space.l },
-  facts: { flex: 1, gap: 2 },
-});

@@ -4,7 +4,7 @@ import { fourColours } from '../../testing/sampleImages';
 
 import { button, heading, shownText } from './app';
 
-export interface NamedFile {
+interface NamedFile {
   name: string;
   buffer: Buffer;
 }
