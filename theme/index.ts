@@ -71,5 +71,8 @@ export const typography = {
   caption: { fontFamily: fonts.medium, fontSize: 11 },
 } as const satisfies Record<string, TextStyle>;
 
+/** The one-line text of the header and the tab bar grows no further, so that it is not cut short. */
+export const BAR_TEXT_SCALE = 1.4;
+
 /** Keeps content readable on a tablet. */
 export const pageWidth = { width: '100%', maxWidth: sizes.page, alignSelf: 'center' } as const;

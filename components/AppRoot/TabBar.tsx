@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
-import { colours, pageWidth, shadows, space } from '@/theme';
+import { BAR_TEXT_SCALE, colours, pageWidth, shadows, space } from '@/theme';
 
 const TABS = [
   { route: 'index', name: 'projects', icon: 'clipboard-text-outline' },
@@ -35,7 +35,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={icon} colour={colour} />
-              <Text variant="caption" colour={colour} numberOfLines={1}>
+              <Text
+                variant="caption"
+                colour={colour}
+                numberOfLines={1}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
                 {label}
               </Text>
             </Tappable>

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TappableCard } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +33,7 @@ export const CatalogueRow = memo(function CatalogueRow({ item, currency, onPress
     <TappableCard aria-label={`${item.name}, ${price} ${per}`} onPress={() => onPress(item)}>
       <Row style={styles.row}>
         <Icon name={item.kind === 'labour' ? 'account-hard-hat-outline' : 'package-variant-closed'} />
-        <View style={styles.names}>
+        <FigureRow caption={per} value={price}>
           <Text variant="name">{item.name}</Text>
           <Row wrap>
             <Text variant="detail" colour="muted">
@@ -48,8 +48,7 @@ export const CatalogueRow = memo(function CatalogueRow({ item, currency, onPress
               </Text>
             )}
           </Row>
-        </View>
-        <Figure caption={per} value={price} />
+        </FigureRow>
       </Row>
     </TappableCard>
   );
@@ -57,5 +56,4 @@ export const CatalogueRow = memo(function CatalogueRow({ item, currency, onPress
 
 const styles = StyleSheet.create({
   row: { gap: space.l },
-  names: { flex: 1, gap: 2 },
 });

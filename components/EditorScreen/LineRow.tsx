@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfidenceBadge } from '@/components/ui/ConfidenceBadge';
-import { Figure } from '@/components/ui/Figure';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { MeasureTag } from '@/components/ui/MeasureTag';
 import { Row } from '@/components/ui/Row';
@@ -64,7 +64,7 @@ export const LineRow = memo(function LineRow(props: Props) {
             onPress={() => actions.open(id)}
             style={styles.summary}
           >
-            <View style={styles.names}>
+            <FigureRow caption={t('common.total')} value={total}>
               <Text variant="name">{name}</Text>
               {line.description !== '' && (
                 <Text variant="detail" colour="slate" numberOfLines={2}>
@@ -74,8 +74,7 @@ export const LineRow = memo(function LineRow(props: Props) {
               <Text variant="detail" colour="muted">
                 {detail}
               </Text>
-            </View>
-            <Figure caption={t('common.total')} value={total} />
+            </FigureRow>
           </Tappable>
         </Row>
         <Row style={styles.tight}>
@@ -148,7 +147,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingRight: space.xs },
-  names: { flex: 1, gap: 2 },
   controls: { flex: 1, gap: 0, justifyContent: 'flex-end' },
   marks: { flexGrow: 1, rowGap: 0 },
   options: { padding: space.m },

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PriceChanges } from '@/components/Templates/PriceChanges';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
@@ -25,21 +24,18 @@ export function SourceCard({ template, currency, children }: Props) {
   return (
     <Card>
       <Row>
-        <View style={styles.names}>
+        <FigureRow
+          caption={t('common.items', { count: template.items.length })}
+          value={money(selectTotals(template).total, currency)}
+        >
           <Text variant="caption" colour="muted">
             {t('templates.fromTemplate')}
           </Text>
           <Text variant="title">{template.header.name}</Text>
-        </View>
-        <Figure
-          caption={t('common.items', { count: template.items.length })}
-          value={money(selectTotals(template).total, currency)}
-        />
+        </FigureRow>
       </Row>
       {children}
       <PriceChanges template={template.header} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ names: { flex: 1 } });

@@ -17,7 +17,7 @@ import { lineTotal } from '@/domain/totals';
 import { money } from '@/i18n/format';
 import { colours, sizes, space } from '@/theme';
 
-import { INDENT } from './layout';
+import { INDENT, NAMES } from './layout';
 import { useReview } from './reviewContext';
 
 interface Props {
@@ -46,12 +46,12 @@ export const DraftLineRow = memo(function DraftLineRow({ line, confidence, repea
   }
   return (
     <View role="group" aria-label={line.name} style={styles.line}>
-      <Row>
+      <Row wrap style={styles.top}>
         <Checkbox
           label={line.name}
           checked={line.ticked}
           onChange={(ticked) => edit(tickLine(line, ticked))}
-          style={styles.fill}
+          style={NAMES}
         >
           <View style={styles.fill}>
             <Text variant="name">{line.name}</Text>
@@ -96,9 +96,10 @@ export const DraftLineRow = memo(function DraftLineRow({ line, confidence, repea
 const styles = StyleSheet.create({
   line: { paddingTop: space.xs, borderTopWidth: 1, borderTopColor: colours.border },
   repeat: { minHeight: sizes.field, gap: space.l },
+  top: { rowGap: 0, justifyContent: 'flex-end' },
   fill: { flex: 1 },
   facts: { rowGap: 0 },
-  total: { maxWidth: '40%', textAlign: 'right' },
+  total: { textAlign: 'right' },
   controls: { paddingLeft: INDENT, gap: 0, justifyContent: 'flex-end' },
   price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexGrow: 1, flexBasis: 64 },
 });

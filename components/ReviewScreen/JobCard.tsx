@@ -24,6 +24,7 @@ import { flushPendingEdits } from '@/utils/pendingEdits';
 import { JobDetails } from './JobDetails';
 import { JobHeading } from './JobHeading';
 import { JobSummary } from './JobSummary';
+import { NAMES } from './layout';
 import { useReview } from './reviewContext';
 
 interface Props {
@@ -57,7 +58,7 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
 
   return (
     <Card role="group" aria-label={thing} style={styles.card}>
-      <Row style={styles.top}>
+      <Row wrap style={styles.top}>
         {settled ? (
           <Row style={styles.fill}>
             <Icon name="check-circle-outline" colour="green" size={28} />
@@ -120,7 +121,7 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.s },
-  top: { minHeight: sizes.touch },
-  fill: { flex: 1 },
-  fold: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', maxWidth: '45%' },
+  top: { minHeight: sizes.touch, rowGap: 0, justifyContent: 'flex-end' },
+  fill: NAMES,
+  fold: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
@@ -38,7 +38,7 @@ export function TemplateRow({ template, pricesChanged, onPress, action }: Props)
       <Tappable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.main}>
         <Row style={styles.row}>
           {!action && <Icon name={TRADE_ICONS[trade]} />}
-          <View style={styles.names}>
+          <FigureRow caption={items} value={total}>
             <Text variant="title" numberOfLines={3}>
               {name}
             </Text>
@@ -52,8 +52,7 @@ export function TemplateRow({ template, pricesChanged, onPress, action }: Props)
                 {t('templates.pricesChanged')}
               </Text>
             )}
-          </View>
-          <Figure caption={items} value={total} />
+          </FigureRow>
         </Row>
       </Tappable>
       {action && <View style={styles.action}>{action}</View>}
@@ -65,6 +64,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   main: { flex: 1, justifyContent: 'center', padding: space.l },
   row: { gap: space.l },
-  names: { flex: 1, gap: 2 },
   action: { maxWidth: '35%', paddingVertical: space.m, paddingRight: space.m },
 });

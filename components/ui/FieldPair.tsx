@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { space } from '@/theme';
 
 interface Props {
@@ -9,10 +10,11 @@ interface Props {
 
 /** Short fields side by side, or stacked where there is no room. */
 export function FieldPair({ children }: Props) {
+  const flexBasis = useTextWidth(120);
   return (
     <View style={styles.pair}>
       {Children.map(children, (field) => (
-        <View style={styles.half}>{field}</View>
+        <View style={[styles.half, { flexBasis }]}>{field}</View>
       ))}
     </View>
   );
@@ -20,5 +22,5 @@ export function FieldPair({ children }: Props) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  half: { flexGrow: 1, flexBasis: 120 },
+  half: { flexGrow: 1, flexShrink: 1 },
 });

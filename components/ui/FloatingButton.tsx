@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.floating,
     boxShadow: shadows.floating,
   },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colours, pageWidth, shadows, sizes, space } from '@/theme';
+import { BAR_TEXT_SCALE, colours, pageWidth, shadows, sizes, space } from '@/theme';
 import { goBack } from '@/utils/navigation';
 
 import { Button } from './Button';
@@ -38,11 +38,11 @@ export function Header({ title, subtitle, tab, actions, toolbar }: HeaderProps) 
             />
           )}
           <View style={[styles.titles, tab && styles.inset]}>
-            <Text variant="header" role="heading" numberOfLines={1}>
+            <Text variant="header" role="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="label" colour="muted" numberOfLines={1}>
+              <Text variant="label" colour="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {subtitle}
               </Text>
             )}

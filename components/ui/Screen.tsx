@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     ...pageWidth,
     position: 'absolute',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.m,
     paddingHorizontal: space.l,

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { steppedQuantity } from '@/domain/lineItems';
 import type { DecimalText } from '@/domain/types';
 import { useAutosave } from '@/hooks/useAutosave';
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { rules } from '@/i18n/rules';
 import { colours, radii, sizes, space, typography } from '@/theme';
 
@@ -31,6 +32,7 @@ export function Stepper({ name, value, unit, onChange }: Props) {
     numeric: true,
     onSave: onChange,
   });
+  const width = useTextWidth((input.value.length + 2) * DIGIT_WIDTH);
 
   async function step(direction: 1 | -1) {
     const current = await finish();
@@ -61,11 +63,7 @@ export function Stepper({ name, value, unit, onChange }: Props) {
           inputMode="decimal"
           returnKeyType="done"
           selectTextOnFocus
-          style={[
-            styles.input,
-            { width: (input.value.length + 2) * DIGIT_WIDTH },
-            error !== undefined && styles.invalid,
-          ]}
+          style={[styles.input, { width }, error !== undefined && styles.invalid]}
         />
         <Text variant="detail" colour="muted" style={styles.unit}>
           {unit}

@@ -9,6 +9,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: Props) {
-  const look = { color: colours[colour], flexShrink: 1, textAlign: centred ? 'center' : undefined } as const;
+  const look = {
+    color: colours[colour],
+    flexShrink: 1,
+    minWidth: 0,
+    textAlign: centred ? 'center' : undefined,
+  } as const;
   return <NativeText {...props} style={[typography[variant], look, style]} />;
 }
