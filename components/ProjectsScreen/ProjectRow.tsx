@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TappableCard } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -38,7 +38,7 @@ export const ProjectRow = memo(function ProjectRow(project: ProjectSummary) {
       >
         <Row style={styles.row}>
           <Icon name={TRADE_ICONS[project.trade]} />
-          <View style={styles.names}>
+          <FigureRow caption={shortDate(project.updatedAt)} value={total}>
             <Text variant="title" numberOfLines={2}>
               {title}
             </Text>
@@ -46,8 +46,7 @@ export const ProjectRow = memo(function ProjectRow(project: ProjectSummary) {
               {clientName || t('projects.noClient')}
             </Text>
             <StatusChip status={status} />
-          </View>
-          <Figure caption={shortDate(project.updatedAt)} value={total} />
+          </FigureRow>
         </Row>
       </TappableCard>
     </SwipeToDelete>
@@ -56,5 +55,4 @@ export const ProjectRow = memo(function ProjectRow(project: ProjectSummary) {
 
 const styles = StyleSheet.create({
   row: { gap: space.l },
-  names: { flex: 1, gap: 2 },
 });
