@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -21,14 +20,14 @@ interface Props {
   onClose: () => void;
 }
 
-const PRICE = z.object({ price: rules.price });
-
 export function PriceDialog({ line, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { currency, edit } = useReview();
   const [keep, setKeep] = useState(false);
-  const { control, formState, handleSubmit } = useRuledForm(PRICE, { price: editableNumber(line.unitPrice) });
+  const { control, formState, handleSubmit } = useRuledForm(rules.userPrice, {
+    price: editableNumber(line.unitPrice),
+  });
 
   const save = handleSubmit(async ({ price }) => {
     if (keep && line.catalogueItemId !== null) await dispatch(setUserPrice(line.catalogueItemId, price));
