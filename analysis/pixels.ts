@@ -6,6 +6,7 @@ import { resizeSteps } from '@/storage/imageSizes';
 import type { Size } from '@/storage/imageTypes';
 
 import { decodeRgb, INPUT_QUALITY } from './decodeRgb';
+import { brighten } from './exposure';
 
 export type StoredPhoto = Pick<Photo, 'filePath' | 'width' | 'height'>;
 
@@ -19,5 +20,5 @@ export async function readPixels(photo: StoredPhoto, size: Size) {
   const pixels = decodeRgb(bytes);
   // The phone's runtime would ignore an input of the wrong length, and answer for the photo before.
   if (pixels.length !== size.width * size.height * 3) throw new Error('The photo was resized wrongly');
-  return pixels;
+  return brighten(pixels);
 }
