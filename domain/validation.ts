@@ -91,7 +91,6 @@ export function createRules(localDecimal: string) {
 
   return {
     title,
-    line,
     name,
     paragraph,
     quantity,

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Currency } from '@/domain/currencies';
 import { formatDecimal } from '@/domain/money';
-import type { CalendarDate, DecimalText, Instant } from '@/domain/types';
+import type { CalendarDate, DecimalText, Instant, LineItem } from '@/domain/types';
 
 import { t } from './index';
 import { separators } from './locale';
@@ -11,6 +11,11 @@ import { separators } from './locale';
 export const money = (amount: DecimalText, currency: Currency) => t('common.money', { amount, currency });
 
 export const decimal = (value: DecimalText) => formatDecimal(value, separators);
+
+export const quantityAtPrice = (
+  { quantity, unit, unitPrice }: Pick<LineItem, 'quantity' | 'unit' | 'unitPrice'>,
+  currency: Currency,
+) => t('common.quantityAtPrice', { quantity, unit, price: money(unitPrice, currency) });
 
 /** As a field shows a number: ungrouped, so that reading it back gives the same value. */
 export const editableNumber = (value: DecimalText) => formatDecimal(value, { ...separators, group: '' });

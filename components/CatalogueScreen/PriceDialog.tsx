@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import type { DecimalText, PricedItem } from '@/domain/types';
@@ -20,7 +20,7 @@ interface Props {
 export function PriceDialog({ item, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, formState } = useRuledForm(rules.userPrice, {
+  const form = useRuledForm(rules.userPrice, {
     price: editableNumber(item.price),
   });
 
@@ -30,26 +30,17 @@ export function PriceDialog({ item, onClose }: Props) {
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={item.name}
-      unsaved={formState.isDirty}
+      form={form}
+      onSave={({ price }) => store(price)}
       onClose={onClose}
-      actions={
-        <>
-          {item.userPrice !== null && <Button label={t('catalogue.reset')} onPress={() => store(null)} />}
-          <Button
-            label={t('common.save')}
-            variant="main"
-            disabled={!formState.isValid}
-            onPress={handleSubmit(({ price }) => store(price))}
-          />
-        </>
-      }
+      actions={item.userPrice !== null && <Button label={t('catalogue.reset')} onPress={() => store(null)} />}
     >
-      <FormField control={control} name="price" label={t('catalogue.myPrice')} numeric />
+      <FormField control={form.control} name="price" label={t('catalogue.myPrice')} numeric />
       <Notice>
         {t('catalogue.typicalPrice', { price: money(item.typicalPrice, 'USD'), unit: item.unit })}
       </Notice>
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { useRuledForm } from '@/hooks/useRuledForm';
@@ -18,22 +17,22 @@ const schema = rules.company.pick({ name: true });
 export function CompanyNameDialog({ onDone }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, formState } = useRuledForm(schema, { name: '' });
-  const save = handleSubmit(async (fields) => {
+  const form = useRuledForm(schema, { name: '' });
+  async function save(fields: { name: string }) {
     await dispatch(saveCompany(fields));
     onDone(true);
-  });
+  }
+
   return (
-    <Dialog
-      title={t('pdf.companyTitle')}
-      unsaved={formState.isDirty}
-      onClose={() => onDone(false)}
-      actions={
-        <Button variant="main" label={t('common.save')} disabled={!formState.isValid} onPress={save} />
-      }
-    >
+    <FormDialog title={t('pdf.companyTitle')} form={form} onSave={save} onClose={() => onDone(false)}>
       <Text colour="slate">{t('pdf.companyMessage')}</Text>
-      <FormField control={control} name="name" label={t('settings.name')} autoCapitalize="words" autoFocus />
-    </Dialog>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('settings.name')}
+        autoCapitalize="words"
+        autoFocus
+      />
+    </FormDialog>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProjectDetailsFields } from '@/components/ProjectDetails/ProjectDetailsFields';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { Notice } from '@/components/ui/Notice';
 import type { Project } from '@/domain/types';
+import type { ProjectDetails } from '@/domain/validation';
 import { useRuledForm } from '@/hooks/useRuledForm';
 import { rules } from '@/i18n/rules';
 import { useAppDispatch } from '@/redux/hooks';
@@ -18,25 +18,19 @@ interface Props {
 export function DetailsDialog({ project, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, formState } = useRuledForm(rules.projectDetails, project);
-  const save = handleSubmit(async (details) => {
+  const form = useRuledForm(rules.projectDetails, project);
+  async function save(details: ProjectDetails) {
     if (await dispatch(changeProject(project.id, details))) onClose();
-  });
+  }
+
   return (
-    <Dialog
-      title={t('editor.details')}
-      unsaved={formState.isDirty}
-      onClose={onClose}
-      actions={
-        <Button label={t('common.save')} variant="main" disabled={!formState.isValid} onPress={save} />
-      }
-    >
+    <FormDialog title={t('editor.details')} form={form} onSave={save} onClose={onClose}>
       <ProjectDetailsFields
-        control={control}
+        control={form.control}
         currencyNote={
-          formState.dirtyFields.currency && <Notice warning>{t('common.currencyNotConverted')}</Notice>
+          form.formState.dirtyFields.currency && <Notice warning>{t('common.currencyNotConverted')}</Notice>
         }
       />
-    </Dialog>
+    </FormDialog>
   );
 }

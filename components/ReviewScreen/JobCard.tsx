@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CurrencyNotice } from '@/components/Templates/CurrencyNotice';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chips } from '@/components/ui/Chips';
@@ -110,8 +111,8 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
       {!settled && job.templateCurrency === currency && (
         <Notice icon="content-copy">{t('review.yourTemplate')}</Notice>
       )}
-      {!settled && job.templateCurrency !== null && job.templateCurrency !== currency && (
-        <Notice warning>{t('review.otherCurrency', { from: job.templateCurrency, to: currency })}</Notice>
+      {!settled && job.templateCurrency !== null && (
+        <CurrencyNotice saved={job.templateCurrency} used={currency} />
       )}
       {!settled && open && <JobDetails key={job.id} entry={entry} repeats={repeats} />}
       {tick && !open ? <JobSummary jobName={job.name} lines={counted} /> : null}

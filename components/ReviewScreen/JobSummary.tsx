@@ -5,7 +5,7 @@ import { MeasureTag } from '@/components/ui/MeasureTag';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { DraftLine } from '@/domain/draft';
-import { decimal, money } from '@/i18n/format';
+import { quantityAtPrice } from '@/i18n/format';
 import { space } from '@/theme';
 
 import { INDENT } from './layout';
@@ -32,11 +32,7 @@ export function JobSummary({ jobName, lines }: Props) {
             </Text>
           </Text>
           <Text variant="detail" colour={line.needsMeasure ? 'amber' : 'slate'} style={styles.figures}>
-            {t('review.quantityAtPrice', {
-              quantity: decimal(line.quantity),
-              unit: line.unit,
-              price: money(line.unitPrice, currency),
-            })}
+            {quantityAtPrice(line, currency)}
           </Text>
         </Row>
       ))}

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormField } from '@/components/ui/FormField';
 import { Toggle } from '@/components/ui/Toggle';
 import { setPrice } from '@/domain/draftEdits';
-import type { LineItem } from '@/domain/types';
+import type { DecimalText, LineItem } from '@/domain/types';
 import { useRuledForm } from '@/hooks/useRuledForm';
 import { editableNumber } from '@/i18n/format';
 import { rules } from '@/i18n/rules';
@@ -25,32 +24,20 @@ export function PriceDialog({ line, onClose }: Props) {
   const dispatch = useAppDispatch();
   const { currency, edit } = useReview();
   const [keep, setKeep] = useState(false);
-  const { control, formState, handleSubmit } = useRuledForm(rules.userPrice, {
+  const form = useRuledForm(rules.userPrice, {
     price: editableNumber(line.unitPrice),
   });
 
-  const save = handleSubmit(async ({ price }) => {
+  async function save({ price }: { price: DecimalText }) {
     if (keep && line.catalogueItemId !== null) await dispatch(setUserPrice(line.catalogueItemId, price));
     edit(setPrice(line, price));
     onClose();
-  });
+  }
 
   return (
-    <Dialog
-      title={line.name}
-      unsaved={formState.isDirty}
-      onClose={onClose}
-      actions={
-        <Button
-          label={t('common.save')}
-          variant="main"
-          disabled={!formState.isValid}
-          onPress={() => save()}
-        />
-      }
-    >
+    <FormDialog title={line.name} form={form} onSave={save} onClose={onClose}>
       <FormField
-        control={control}
+        control={form.control}
         name="price"
         label={t('review.pricePer', { unit: line.unit })}
         suffix={currency}
@@ -60,6 +47,6 @@ export function PriceDialog({ line, onClose }: Props) {
       {line.catalogueItemId !== null && (
         <Toggle label={t('review.keepPrice')} value={keep} onChange={setKeep} />
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

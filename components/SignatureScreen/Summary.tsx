@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ClientView } from '@/domain/clientView';
 import { clientWording, type Labelled } from '@/i18n/clientWording';
-import { decimal, money } from '@/i18n/format';
+import { money, quantityAtPrice } from '@/i18n/format';
 import { colours, space } from '@/theme';
 
 interface Props {
@@ -38,7 +38,7 @@ export const Summary = memo(function Summary({ view }: Props) {
             <Passage key={fact.label} {...fact} />
           ))}
         </Row>
-        {view.lines.map(({ name, description, quantity, unit, unitPrice, amount }, index) => (
+        {view.lines.map(({ name, description, amount, ...line }, index) => (
           <View key={index} style={styles.ruled}>
             <Text variant="name">{name}</Text>
             {description !== '' && (
@@ -47,13 +47,7 @@ export const Summary = memo(function Summary({ view }: Props) {
               </Text>
             )}
             <Row wrap spread>
-              <Text colour="slate">
-                {t('signature.lineDetail', {
-                  quantity: decimal(quantity),
-                  unit,
-                  price: money(unitPrice, view.currency),
-                })}
-              </Text>
+              <Text colour="slate">{quantityAtPrice(line, view.currency)}</Text>
               <Text variant="name" style={styles.figure}>
                 {money(amount, view.currency)}
               </Text>

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import { lineTotal } from '@/domain/totals';
 import type { LineItem } from '@/domain/types';
-import { decimal, money } from '@/i18n/format';
+import { money, quantityAtPrice } from '@/i18n/format';
 import { colours, space } from '@/theme';
 
 interface Props {
@@ -22,7 +22,6 @@ export function PreviewLines({ lines, currency, wanted = lines }: Props) {
     <View role="list">
       {lines.map((line) => {
         const held = !wanted.includes(line);
-        const { quantity, unit, unitPrice } = line;
         return (
           <Row key={line.id} role="listitem" accessible style={styles.line}>
             <View style={styles.names}>
@@ -30,13 +29,7 @@ export function PreviewLines({ lines, currency, wanted = lines }: Props) {
                 {line.name}
               </Text>
               <Text variant="detail" colour="muted">
-                {held
-                  ? t('templates.alreadyHeld')
-                  : t('templates.lineQuantity', {
-                      quantity: decimal(quantity),
-                      unit,
-                      price: money(unitPrice, currency),
-                    })}
+                {held ? t('templates.alreadyHeld') : quantityAtPrice(line, currency)}
               </Text>
             </View>
             {!held && (

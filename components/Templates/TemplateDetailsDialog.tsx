@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormField } from '@/components/ui/FormField';
 import { TradeChips } from '@/components/ui/TradeChips';
 import type { TemplateDetails } from '@/domain/validation';
@@ -24,28 +23,21 @@ interface Props {
 /** The name and trade, for creating, saving as and renaming. */
 export function TemplateDetailsDialog({ title, initial, onSave, cannotSave, onClose, children }: Props) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useRuledForm(rules.templateDetails, initial);
+  const form = useRuledForm(rules.templateDetails, initial);
   return (
-    <Dialog
-      title={title}
-      unsaved={formState.isDirty}
-      onClose={onClose}
-      actions={
-        <Button
-          label={t('common.save')}
-          variant="main"
-          disabled={cannotSave}
-          onPress={handleSubmit(onSave)}
-        />
-      }
-    >
-      <FormField control={control} name="name" label={t('templates.name')} autoFocus={initial.name === ''} />
+    <FormDialog title={title} form={form} onSave={onSave} canSave={!cannotSave} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('templates.name')}
+        autoFocus={initial.name === ''}
+      />
       <Controller
-        control={control}
+        control={form.control}
         name="trade"
         render={({ field }) => <TradeChips value={field.value} onChange={field.onChange} />}
       />
       {children}
-    </Dialog>
+    </FormDialog>
   );
 }

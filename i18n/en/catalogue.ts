@@ -14,7 +14,6 @@ export const catalogue = {
   reset: 'Reset',
   newItem: 'New item',
   editItem: 'Edit item',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Estimates and templates that use it keep their lines.',
   saved: 'Saved {{name}}',
 } as const;

@@ -9,7 +9,6 @@ export const projects = {
   new: 'New Project',
   noClient: 'No client yet',
   delete: 'Delete project',
-  deleteTitle: 'Delete “{{title}}”?',
   deleteMessage: 'Its photos, items, signature and PDF are deleted for good.',
   title: 'Title',
   clientName: 'Client name',

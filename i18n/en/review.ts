@@ -17,13 +17,10 @@ export const review = {
   jobFor: 'Job for {{thing}}',
   detailsOf: 'Details of {{job}}',
   kindAfterName: { material: ' (material)', labour: ' (labour)' },
-  quantityAtPrice: '{{quantity}} {{unit}} × {{price}}',
   countOf: '{{job}} jobs',
   howMany: 'How many',
   times: '×',
   yourTemplate: 'Your template',
-  otherCurrency:
-    'This template was saved in {{from}}. Its numbers are used as {{to}}, and are not converted.',
   coveredByTemplate: 'This template is in the draft already, under another thing that it covers.',
   repeats: { estimate: 'Already in the estimate', draft: 'Included above' },
   measureAgain: 'Measure again',

@@ -1,7 +1,6 @@
 export const signature = {
   sign: 'Sign',
   title: 'Signature',
-  lineDetail: '{{quantity}} {{unit}} × {{price}}',
   statement: 'By signing, you accept this estimate.',
   signerName: 'Client name',
   pad: 'Signature pad',

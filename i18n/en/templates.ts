@@ -15,7 +15,6 @@ export const templates = {
   duplicate: 'Duplicate',
   duplicated: 'You are now editing the copy',
   delete: 'Delete template',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Projects made from it keep their items.',
 
   saveAs: 'Save as template',
@@ -50,7 +49,6 @@ export const templates = {
   useTemplate: 'Use template',
   createProject: 'Create project',
   fromTemplate: 'From template',
-  lineQuantity: '{{quantity}} {{unit}} × {{price}}',
   facts: '{{items}}, with {{markup}}% markup and {{tax}}% tax',
   otherCurrency:
     'This template was saved in {{saved}}. Its numbers are used as {{used}}, and are not converted.',
