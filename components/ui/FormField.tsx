@@ -24,7 +24,8 @@ export function FormField<Typed extends FieldValues, Stored>({
   const { field, fieldState } = useController({ control, name });
 
   function showWhatWasUnderstood() {
-    const number = props.numeric ? parseNumber(field.value, separators.decimal) : null;
+    // Rewriting an untouched "82.50" as "82.5" would count as a change.
+    const number = props.numeric && fieldState.isDirty ? parseNumber(field.value, separators.decimal) : null;
     if (number !== null) field.onChange(editableNumber(number));
   }
 
