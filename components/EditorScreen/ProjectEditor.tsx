@@ -16,7 +16,7 @@ import { DetailsCard } from './DetailsCard';
 import { EditorPhotos } from './EditorPhotos';
 import { EstimateEditor } from './EstimateEditor';
 import { StatusMenu } from './StatusMenu';
-import { TemplateActions } from './TemplateActions';
+import { useTemplateActions } from './useTemplateActions';
 
 interface Props {
   project: ProjectEstimate;
@@ -26,6 +26,7 @@ export function ProjectEditor({ project }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const deleteProject = useDeleteProject();
+  const templateActions = useTemplateActions(project);
   const { id, title, notes, validUntil } = project.header;
 
   async function deleteAndLeave() {
@@ -33,44 +34,47 @@ export function ProjectEditor({ project }: Props) {
   }
 
   return (
-    <EstimateEditor
-      estimate={project}
-      title={title}
-      actions={<StatusMenu project={project.header} />}
-      floating={<ClientActions project={project} />}
-      top={
-        <>
-          <DetailsCard project={project} />
-          <EditorPhotos projectId={id} />
-        </>
-      }
-      bottom={
-        <>
-          <Card>
-            <AutosaveField
-              multiline
-              label={t('editor.notes')}
-              value={notes}
-              rule={rules.paragraph}
-              onSave={(text) => dispatch(changeProject(id, { notes: text }))}
-            />
-            <DateField
-              label={t('editor.validUntil')}
-              value={validUntil}
-              onChange={(date) => dispatch(changeProject(id, { validUntil: date }))}
-            />
-          </Card>
-          <Card>
-            <TemplateActions project={project} />
-            <Button
-              label={t('projects.delete')}
-              icon="delete-outline"
-              variant="dangerTile"
-              onPress={deleteAndLeave}
-            />
-          </Card>
-        </>
-      }
-    />
+    <>
+      <EstimateEditor
+        estimate={project}
+        title={title}
+        actions={<StatusMenu project={project.header} />}
+        floating={<ClientActions project={project} />}
+        top={
+          <>
+            <DetailsCard project={project} />
+            <EditorPhotos projectId={id} />
+          </>
+        }
+        bottom={
+          <>
+            <Card>
+              <AutosaveField
+                multiline
+                label={t('editor.notes')}
+                value={notes}
+                rule={rules.paragraph}
+                onSave={(text) => dispatch(changeProject(id, { notes: text }))}
+              />
+              <DateField
+                label={t('editor.validUntil')}
+                value={validUntil}
+                onChange={(date) => dispatch(changeProject(id, { validUntil: date }))}
+              />
+            </Card>
+            <Card>
+              {templateActions.buttons}
+              <Button
+                label={t('projects.delete')}
+                icon="delete-outline"
+                variant="dangerTile"
+                onPress={deleteAndLeave}
+              />
+            </Card>
+          </>
+        }
+      />
+      {templateActions.dialog}
+    </>
   );
 }
