@@ -4,12 +4,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { errors } from '@/i18n/en/errors';
-import { createEstimate } from '@/redux/estimateThunks';
-import { setPreferences } from '@/redux/preferencesSlice';
 import { DATABASE_FILE, device } from '@/testing/device';
 import { fillDevice } from '@/testing/fillDevice';
-import { launchedStore } from '@/testing/launchedStore';
-import { renderApp, settle } from '@/testing/renderApp';
+import { install, launchedStore } from '@/testing/launchedStore';
+import { press, renderApp, settle } from '@/testing/renderApp';
 import { sampleProject } from '@/testing/samples';
 
 import { withDatabase } from './connection';
@@ -21,16 +19,9 @@ const titles = async () => (await listProjects({ search: '', status: null }, 10)
 const notesOf = async (id: string) => (await withDatabase((db) => readProject(db, id)))?.notes;
 const button = (name: string) => screen.findByRole('button', { name });
 
-async function press(name: string) {
-  fireEvent.press(await button(name));
-  await settle();
-}
-
 async function open(path: (projectId: string) => string) {
-  const { dispatch } = await launchedStore();
   const project = sampleProject({ title: 'First' });
-  await dispatch(setPreferences({ setupDone: true }));
-  await dispatch(createEstimate(project));
+  await install(project);
   await renderApp(path(project.header.id));
   return project.header.id;
 }

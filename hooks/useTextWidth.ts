@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '@/theme/textScale';
 
-/** A width that holds text, grown by the phone's text size setting. */
-export const useTextWidth = (width: number) => width * useWindowDimensions().fontScale;
+/** A width that holds text, grown by the user's text size setting. */
+export const useTextWidth = (width: number) => width * useTextScale();

@@ -1,4 +1,7 @@
+import type { Estimate } from '@/domain/types';
 import { launch } from '@/redux/appSlice';
+import { createEstimate } from '@/redux/estimateThunks';
+import { setPreferences } from '@/redux/preferencesSlice';
 import { createStore, type AppStore } from '@/redux/store';
 import { currentPrompt, subscribeToPrompts } from '@/utils/prompts';
 
@@ -13,6 +16,13 @@ export async function launchedStore(): Promise<AppStore> {
   await store.dispatch(launch());
   await device.idle();
   return store;
+}
+
+/** Leaves the device past company setup, holding these projects and templates. */
+export async function install(...estimates: Estimate[]) {
+  const { dispatch } = await launchedStore();
+  await dispatch(setPreferences({ setupDone: true }));
+  for (const estimate of estimates) await dispatch(createEstimate(estimate));
 }
 
 /** Runs a thunk, answering each question that it asks with the option at `index`, or with null to cancel. */

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, configure, render } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -10,6 +10,11 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /** Lets saves and loads in progress reach the screen. */
 export const settle = () => act(device.idle);
+
+export async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
 
 /**
  * Starts the real app at `path`, on whatever the device holds. Calling it again is a restart. It keeps real

@@ -71,7 +71,7 @@ export const typography = {
   caption: { fontFamily: fonts.medium, fontSize: 11 },
 } as const satisfies Record<string, TextStyle>;
 
-/** The one-line text of the header and the tab bar grows no further, so that it is not cut short. */
+/** Text in the bars that stay on screen grows no further, or they would leave no room for the content. */
 export const BAR_TEXT_SCALE = 1.4;
 
 /** Keeps content readable on a tablet. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useKeyboardShown } from '@/hooks/useKeyboardShown';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { BAR_TEXT_SCALE, colours, pageWidth, shadows, space } from '@/theme';
 
 const TABS = [
@@ -17,7 +17,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
-  if (useKeyboardShown()) return null;
+  if (useKeyboardHeight() > 0) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[pageWidth, styles.tabs]}>
@@ -35,12 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={icon} colour={colour} />
-              <Text
-                variant="caption"
-                colour={colour}
-                numberOfLines={1}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-              >
+              <Text variant="caption" colour={colour} numberOfLines={1} mostScale={BAR_TEXT_SCALE}>
                 {label}
               </Text>
             </Tappable>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { AppState, Linking } from 'react-native';
 
@@ -6,14 +6,9 @@ import { createEstimate } from '@/redux/estimateThunks';
 import { device } from '@/testing/device';
 import { launchedStore } from '@/testing/launchedStore';
 import { photoSources, resetPhotoSources } from '@/testing/photoSources';
-import { renderApp, settle } from '@/testing/renderApp';
+import { press, renderApp } from '@/testing/renderApp';
 import { describeImage, geotagged, uprightAndClean } from '@/testing/sampleImages';
 import { sampleProject } from '@/testing/samples';
-
-async function tap(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
 
 beforeEach(async () => {
   resetPhotoSources();
@@ -25,14 +20,14 @@ beforeEach(async () => {
 test('4. a denied camera shows the way to settings, and the library still adds a photo', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   photoSources.answer = 'denied';
-  await tap('Camera');
+  await press('Camera');
 
   expect(await screen.findByText(/Allow the camera in system settings/)).toBeOnTheScreen();
-  await tap('Open settings');
+  await press('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
 
   photoSources.library = { 'site.jpg': await geotagged() };
-  await tap('Library');
+  await press('Library');
   await screen.findByText('Ready');
   expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   expect(device.files('documents/files/photos')).toHaveLength(1);
@@ -40,7 +35,7 @@ test('4. a denied camera shows the way to settings, and the library still adds a
 
 test('the message goes once the camera has been allowed in settings', async () => {
   photoSources.answer = 'denied';
-  await tap('Camera');
+  await press('Camera');
   await screen.findByText('Camera access is off');
 
   photoSources.permission = 'granted';
@@ -49,8 +44,8 @@ test('the message goes once the camera has been allowed in settings', async () =
 });
 
 test('a camera photo is stored without its location, and leaves no copy', async () => {
-  await tap('Camera');
-  await tap('Take photo');
+  await press('Camera');
+  await press('Take photo');
   await screen.findByText('Ready');
 
   const [name = ''] = device.files('documents/files/photos');
@@ -63,7 +58,7 @@ test('a camera photo is stored without its location, and leaves no copy', async 
 test('a full disk shows the error, and adds nothing', async () => {
   photoSources.library = { 'site.jpg': await geotagged() };
   device.fail('full');
-  await tap('Library');
+  await press('Library');
 
   expect(await screen.findByText(/Storage is full/)).toBeOnTheScreen();
   expect(device.files('documents/files')).toEqual([]);

@@ -1,16 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { TappableCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/FigureRow';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import type { PricedItem } from '@/domain/types';
 import { money } from '@/i18n/format';
-import { space } from '@/theme';
 
 interface Props {
   item: PricedItem;
@@ -31,29 +28,26 @@ export const CatalogueRow = memo(function CatalogueRow({ item, currency, onPress
   const per = item.unit === 'each' ? t('catalogue.each') : t('catalogue.per', { unit: item.unit });
   return (
     <TappableCard aria-label={`${item.name}, ${price} ${per}`} onPress={() => onPress(item)}>
-      <Row style={styles.row}>
-        <Icon name={item.kind === 'labour' ? 'account-hard-hat-outline' : 'package-variant-closed'} />
-        <FigureRow caption={per} value={price}>
-          <Text variant="name">{item.name}</Text>
-          <Row wrap>
-            <Text variant="detail" colour="muted">
-              {t('catalogue.itemDetail', {
-                trade: t(`common.trades.${item.trade}`),
-                kind: t(`common.kinds.${item.kind}`),
-              })}
+      <FigureRow
+        icon={item.kind === 'labour' ? 'account-hard-hat-outline' : 'package-variant-closed'}
+        caption={per}
+        value={price}
+      >
+        <Text variant="name">{item.name}</Text>
+        <Row wrap>
+          <Text variant="detail" colour="muted">
+            {t('catalogue.itemDetail', {
+              trade: t(`common.trades.${item.trade}`),
+              kind: t(`common.kinds.${item.kind}`),
+            })}
+          </Text>
+          {origin && (
+            <Text variant="figure" colour="coral">
+              {t(`catalogue.${origin}`)}
             </Text>
-            {origin && (
-              <Text variant="figure" colour="coral">
-                {t(`catalogue.${origin}`)}
-              </Text>
-            )}
-          </Row>
-        </FigureRow>
-      </Row>
+          )}
+        </Row>
+      </FigureRow>
     </TappableCard>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { gap: space.l },
 });

@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingRight: space.xs },
+  summary: { flex: 1, justifyContent: 'center', paddingRight: space.xs },
   controls: { flex: 1, gap: 0, justifyContent: 'flex-end' },
   marks: { flexGrow: 1, rowGap: 0 },
   options: { padding: space.m },

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { applyMeasurement, OPENING_AREAS, planMeasuring, SHAPE_FIELDS } from '@/domain/measuring';
 import type { DecimalText, LineItem } from '@/domain/types';
 import { useRuledForm } from '@/hooks/useRuledForm';
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { rules } from '@/i18n/rules';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { setPreferences } from '@/redux/preferencesSlice';
@@ -44,6 +45,7 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
   const [shape, setShape] = useState(plan.shapes[0]);
   const [openings, setOpenings] = useState({ doors: 1, windows: 1 });
   const { control, formState } = useRuledForm<Record<string, string>, unknown>(SIZES, BLANK);
+  const flexBasis = useTextWidth(100);
   const typed = useWatch({ control });
 
   const fields = SHAPE_FIELDS[shape];
@@ -91,7 +93,7 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
             label={t(`measure.fields.${field}`)}
             numeric
             suffix={field === 'quantity' ? line.unit : unitSymbol(lengthUnit, field === 'area' ? 2 : 1)}
-            style={styles.field}
+            style={{ flexGrow: 1, flexBasis }}
           />
         ))}
       </Row>
@@ -115,5 +117,4 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 100 },
 });

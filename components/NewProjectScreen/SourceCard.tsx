@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { PriceChanges } from '@/components/Templates/PriceChanges';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/FigureRow';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import type { TemplateEstimate } from '@/domain/types';
@@ -23,17 +22,15 @@ export function SourceCard({ template, currency, children }: Props) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row>
-        <FigureRow
-          caption={t('common.items', { count: template.items.length })}
-          value={money(selectTotals(template).total, currency)}
-        >
-          <Text variant="caption" colour="muted">
-            {t('templates.fromTemplate')}
-          </Text>
-          <Text variant="title">{template.header.name}</Text>
-        </FigureRow>
-      </Row>
+      <FigureRow
+        caption={t('common.items', { count: template.items.length })}
+        value={money(selectTotals(template).total, currency)}
+      >
+        <Text variant="caption" colour="muted">
+          {t('templates.fromTemplate')}
+        </Text>
+        <Text variant="title">{template.header.name}</Text>
+      </FigureRow>
       {children}
       <PriceChanges template={template.header} />
     </Card>

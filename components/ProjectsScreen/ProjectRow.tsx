@@ -1,18 +1,14 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { TappableCard } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/FigureRow';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import type { ProjectSummary } from '@/db/projects';
 import { money, shortDate } from '@/i18n/format';
-import { space } from '@/theme';
 import { TRADE_ICONS } from '@/theme/tradeIcons';
 
 import { useDeleteProject } from './useDeleteProject';
@@ -36,23 +32,16 @@ export const ProjectRow = memo(function ProjectRow(project: ProjectSummary) {
           .join(', ')}
         onPress={() => router.navigate({ pathname: '/project/[id]', params: { id } })}
       >
-        <Row style={styles.row}>
-          <Icon name={TRADE_ICONS[project.trade]} />
-          <FigureRow caption={shortDate(project.updatedAt)} value={total}>
-            <Text variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text colour={clientName ? 'slate' : 'muted'} numberOfLines={1}>
-              {clientName || t('projects.noClient')}
-            </Text>
-            <StatusChip status={status} />
-          </FigureRow>
-        </Row>
+        <FigureRow icon={TRADE_ICONS[project.trade]} caption={shortDate(project.updatedAt)} value={total}>
+          <Text variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text colour={clientName ? 'slate' : 'muted'} numberOfLines={1}>
+            {clientName || t('projects.noClient')}
+          </Text>
+          <StatusChip status={status} />
+        </FigureRow>
       </TappableCard>
     </SwipeToDelete>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { gap: space.l },
 });

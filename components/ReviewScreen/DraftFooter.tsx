@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { computeTotals } from '@/domain/totals';
@@ -24,7 +25,7 @@ export function DraftFooter({ lines, pricing, onAdd }: Props) {
   return (
     <Row wrap style={styles.footer}>
       <View role="status" aria-label={t('common.total')} style={styles.total}>
-        <Text variant="header">{money(total, pricing.currency)}</Text>
+        <Figure variant="header">{money(total, pricing.currency)}</Figure>
         <Text variant="caption" colour="muted">
           {total === subtotal ? items : t('review.withMarkupAndTax', { items })}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfidenceBadge } from '@/components/ui/ConfidenceBadge';
+import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { MeasureTag } from '@/components/ui/MeasureTag';
 import { Row } from '@/components/ui/Row';
@@ -14,10 +15,11 @@ import type { DraftLine } from '@/domain/draft';
 import { setQuantities, tickLine } from '@/domain/draftEdits';
 import type { Repeat } from '@/domain/draftLines';
 import { lineTotal } from '@/domain/totals';
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { money } from '@/i18n/format';
 import { colours, sizes, space } from '@/theme';
 
-import { INDENT, NAMES } from './layout';
+import { INDENT, useNamesStyle } from './layout';
 import { useReview } from './reviewContext';
 
 interface Props {
@@ -29,6 +31,8 @@ interface Props {
 export const DraftLineRow = memo(function DraftLineRow({ line, confidence, repeat }: Props) {
   const { t } = useTranslation();
   const { currency, edit, editPrice, measure } = useReview();
+  const names = useNamesStyle();
+  const priceWidth = useTextWidth(64);
   const price = t('common.pricePerUnit', { price: money(line.unitPrice, currency), unit: line.unit });
 
   if (repeat) {
@@ -51,7 +55,7 @@ export const DraftLineRow = memo(function DraftLineRow({ line, confidence, repea
           label={line.name}
           checked={line.ticked}
           onChange={(ticked) => edit(tickLine(line, ticked))}
-          style={NAMES}
+          style={names}
         >
           <View style={styles.fill}>
             <Text variant="name">{line.name}</Text>
@@ -66,16 +70,16 @@ export const DraftLineRow = memo(function DraftLineRow({ line, confidence, repea
         {line.needsMeasure ? (
           <MeasureTag name={line.name} onPress={() => measure(line)} />
         ) : (
-          <Text variant="name" colour={line.ticked ? 'ink' : 'muted'} style={styles.total}>
+          <Figure variant="name" colour={line.ticked ? 'ink' : 'muted'} style={styles.total}>
             {money(lineTotal(line), currency)}
-          </Text>
+          </Figure>
         )}
       </Row>
       <Row wrap style={styles.controls}>
         <Tappable
           aria-label={t('review.priceOf', { name: line.name, price })}
           onPress={() => editPrice(line)}
-          style={styles.price}
+          style={[styles.price, { flexBasis: priceWidth }]}
         >
           <Text variant="label" colour="slate">
             {price}
@@ -101,5 +105,5 @@ const styles = StyleSheet.create({
   facts: { rowGap: 0 },
   total: { textAlign: 'right' },
   controls: { paddingLeft: INDENT, gap: 0, justifyContent: 'flex-end' },
-  price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexGrow: 1, flexBasis: 64 },
+  price: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexGrow: 1 },
 });

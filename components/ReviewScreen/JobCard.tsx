@@ -6,11 +6,11 @@ import { CurrencyNotice } from '@/components/Templates/CurrencyNotice';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chips } from '@/components/ui/Chips';
+import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import type { Draft } from '@/domain/draft';
 import { chooseJob, tickJobs } from '@/domain/draftEdits';
 import { tickOf, type DraftEntry, type DraftOutcome } from '@/domain/draftLines';
@@ -25,7 +25,7 @@ import { flushPendingEdits } from '@/utils/pendingEdits';
 import { JobDetails } from './JobDetails';
 import { JobHeading } from './JobHeading';
 import { JobSummary } from './JobSummary';
-import { NAMES } from './layout';
+import { useNamesStyle } from './layout';
 import { useReview } from './reviewContext';
 
 interface Props {
@@ -42,6 +42,7 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { currency, edit } = useReview();
+  const names = useNamesStyle();
   const [open, setOpen] = useState(startsOpen);
   const { suggestion, job, covered } = entry;
   const thing = thingName(suggestion.label);
@@ -61,7 +62,7 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
     <Card role="group" aria-label={thing} style={styles.card}>
       <Row wrap style={styles.top}>
         {settled ? (
-          <Row style={styles.fill}>
+          <Row style={names}>
             <Icon name="check-circle-outline" colour="green" size={28} />
             <JobHeading entry={entry} />
           </Row>
@@ -70,7 +71,7 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
             label={t('review.wholeJob', { thing, job: job.name })}
             checked={tick}
             onChange={(ticked) => edit(tickJobs([job.id], ticked))}
-            style={styles.fill}
+            style={names}
           >
             <JobHeading entry={entry} />
           </Checkbox>
@@ -83,9 +84,9 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
             style={styles.fold}
           >
             {!settled && (
-              <Text variant="amount" colour={tick ? 'ink' : 'muted'}>
+              <Figure colour={tick ? 'ink' : 'muted'}>
                 {money(computeTotals(counted, AT_COST).subtotal, currency)}
-              </Text>
+              </Figure>
             )}
             <Icon name={open ? 'chevron-up' : 'chevron-down'} />
           </Tappable>
@@ -123,6 +124,5 @@ export function JobCard({ entry, jobs, repeats, startsOpen }: Props) {
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.s },
   top: { minHeight: sizes.touch, rowGap: 0, justifyContent: 'flex-end' },
-  fill: NAMES,
   fold: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -1,25 +1,17 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createEstimate, loadEstimate } from '@/redux/estimateThunks';
-import { setPreferences } from '@/redux/preferencesSlice';
+import { loadEstimate } from '@/redux/estimateThunks';
 import type { Trade } from '@/domain/types';
-import { launchedStore } from '@/testing/launchedStore';
+import { install, launchedStore } from '@/testing/launchedStore';
 import { photoSources } from '@/testing/photoSources';
-import { renderApp, settle } from '@/testing/renderApp';
+import { press, renderApp, settle } from '@/testing/renderApp';
 import { fourColours } from '@/testing/sampleImages';
 import { sampleProject } from '@/testing/samples';
 import { standInModel } from '@/testing/standInModel';
 
-async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
-
 async function analyseOnePhoto(trade: Trade) {
   const project = sampleProject({ trade }, []);
-  const store = await launchedStore();
-  await store.dispatch(setPreferences({ setupDone: true }));
-  await store.dispatch(createEstimate(project));
+  await install(project);
   photoSources.library = { 'site.jpg': await fourColours().jpeg().toBuffer() };
   await renderApp(`/project/${project.header.id}/capture`);
   await press('Library');

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { ClientView } from '@/domain/clientView';
@@ -28,7 +28,6 @@ function Passage({ label, text }: Labelled) {
 
 /** What the client is signing. Memoised, so that typing a name does not draw 200 lines again. */
 export const Summary = memo(function Summary({ view }: Props) {
-  const { t } = useTranslation();
   const { facts, sums, total, roundingNote, passages } = clientWording(view);
   return (
     <>
@@ -48,9 +47,9 @@ export const Summary = memo(function Summary({ view }: Props) {
             )}
             <Row wrap spread>
               <Text colour="slate">{quantityAtPrice(line, view.currency)}</Text>
-              <Text variant="name" style={styles.figure}>
+              <Figure variant="name" style={styles.figure}>
                 {money(amount, view.currency)}
-              </Text>
+              </Figure>
             </Row>
           </View>
         ))}

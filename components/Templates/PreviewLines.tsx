@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import { lineTotal } from '@/domain/totals';
@@ -20,32 +20,31 @@ export function PreviewLines({ lines, currency, wanted = lines }: Props) {
   const { t } = useTranslation();
   return (
     <View role="list">
-      {lines.map((line) => {
-        const held = !wanted.includes(line);
-        return (
-          <Row key={line.id} role="listitem" accessible style={styles.line}>
-            <View style={styles.names}>
-              <Text variant="name" colour={held ? 'muted' : 'ink'}>
+      {lines.map((line) => (
+        <View key={line.id} role="listitem" accessible style={styles.line}>
+          {wanted.includes(line) ? (
+            <FigureRow value={money(lineTotal(line), currency)}>
+              <Text variant="name">{line.name}</Text>
+              <Text variant="detail" colour="muted">
+                {quantityAtPrice(line, currency)}
+              </Text>
+            </FigureRow>
+          ) : (
+            <>
+              <Text variant="name" colour="muted">
                 {line.name}
               </Text>
               <Text variant="detail" colour="muted">
-                {held ? t('templates.alreadyHeld') : quantityAtPrice(line, currency)}
+                {t('templates.alreadyHeld')}
               </Text>
-            </View>
-            {!held && (
-              <Text variant="name" style={styles.amount}>
-                {money(lineTotal(line), currency)}
-              </Text>
-            )}
-          </Row>
-        );
-      })}
+            </>
+          )}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space.m, borderTopWidth: 1, borderTopColor: colours.border },
-  names: { flex: 1, gap: 2 },
-  amount: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,24 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createEstimate } from '@/redux/estimateThunks';
-import { setPreferences } from '@/redux/preferencesSlice';
-import { launchedStore } from '@/testing/launchedStore';
-import { renderApp, settle } from '@/testing/renderApp';
+import { install } from '@/testing/launchedStore';
+import { press, renderApp } from '@/testing/renderApp';
 import { sampleLine, sampleProject, sampleTemplate } from '@/testing/samples';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
 
 const expectTotal = async (total: string) =>
   expect(await screen.findByLabelText(`Total ${total}`)).toBeOnTheScreen();
-
-async function install(...estimates: Parameters<typeof createEstimate>[0][]) {
-  const { dispatch } = await launchedStore();
-  await dispatch(setPreferences({ setupDone: true }));
-  for (const estimate of estimates) await dispatch(createEstimate(estimate));
-}
 
 test('an estimate saved as a template prices the next job in four taps, after a restart', async () => {
   const project = sampleProject({ markupPct: '10' }, [sampleLine({ quantity: '2' })]);

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { Figure } from './Figure';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -16,9 +17,9 @@ export function AmountRow({ label, value, strong }: Props) {
       <Text variant={strong ? 'header' : 'body'} colour={strong ? 'ink' : 'slate'}>
         {label}
       </Text>
-      <Text variant={strong ? 'header' : 'name'} style={styles.value}>
+      <Figure variant={strong ? 'header' : 'name'} style={styles.value}>
         {value}
-      </Text>
+      </Figure>
     </Row>
   );
 }

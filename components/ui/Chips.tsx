@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { colours, radii, sizes, space } from '@/theme';
 
@@ -20,6 +21,11 @@ interface Props<Value> {
 
 /** A choice of one among a few. */
 export function Chips<Value>({ label, options, value, onChange, hideLabel, scroll }: Props<Value>) {
+  const strip = useRef<ScrollView>(null);
+  // The neighbour's edge stays in view, to show that there are more.
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - sizes.touch), animated: false });
+  const [firstValue] = useState(value);
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scroll} style={styles.group}>
       {options.map((option) => {
@@ -32,6 +38,7 @@ export function Chips<Value>({ label, options, value, onChange, hideLabel, scrol
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
+            onLayout={scroll && option.value === firstValue ? reveal : undefined}
             style={[styles.chip, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} colour={ink} size={sizes.smallIcon} />}
@@ -46,7 +53,12 @@ export function Chips<Value>({ label, options, value, onChange, hideLabel, scrol
   return (
     <FieldFrame label={hideLabel ? undefined : label}>
       {scroll ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={strip}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {chips}
         </ScrollView>
       ) : (

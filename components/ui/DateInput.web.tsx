@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { colours, sizes, space, typography } from '@/theme';
+import { scaledFont } from '@/theme/textScale';
 
 import type { DateInputProps } from './DateInput';
 
@@ -24,7 +25,7 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
 }
 
 const style = {
-  ...typography.input,
+  ...scaledFont(typography.input),
   flex: 1,
   minWidth: 0,
   minHeight: sizes.touch,

@@ -24,7 +24,7 @@ export function DialogPanel({ title, onClose, closeLabel, actions, tall, childre
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const heading = (
-    <Text variant="header" role="heading" style={styles.heading}>
+    <Text variant="header" role="heading" numberOfLines={tall ? 2 : undefined} style={styles.heading}>
       {title}
     </Text>
   );

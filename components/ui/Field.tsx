@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { colours, sizes, space, typography } from '@/theme';
+import { scaledFont } from '@/theme/textScale';
 
 import { Button } from './Button';
 import { fieldBox, FieldFrame } from './FieldFrame';
@@ -42,6 +43,8 @@ export function Field({ label, error, numeric, search, suffix, style, ...input }
           returnKeyType={input.multiline ? undefined : 'done'}
           autoCorrect={!search}
           selectTextOnFocus={numeric}
+          // iOS brings a multiline field above the keyboard only if it grows instead of scrolling.
+          scrollEnabled={false}
           {...input}
           style={[styles.input, input.multiline && styles.multiline]}
         />
@@ -68,7 +71,7 @@ const styles = StyleSheet.create({
   search: { paddingLeft: space.l },
   invalid: { borderColor: colours.red },
   input: {
-    ...typography.input,
+    ...scaledFont(typography.input),
     flex: 1,
     minWidth: sizes.touch,
     minHeight: sizes.field - 2,

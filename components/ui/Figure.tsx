@@ -1,28 +1,17 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFittedText } from '@/hooks/useFittedText';
+import { typography } from '@/theme';
 
-import { Text } from './Text';
+import { Text, type StyledTextProps } from './Text';
 
-interface Props {
-  caption: string;
-  value: string;
-  style?: StyleProp<ViewStyle>;
+interface Props extends StyledTextProps {
+  children: string;
 }
 
-/** A figure at the right of a card, under a small caption. */
-export function Figure({ caption, value, style }: Props) {
-  return (
-    <View style={[styles.figure, style]}>
-      <Text variant="caption" colour="muted">
-        {caption}
-      </Text>
-      <Text variant="amount" style={styles.value}>
-        {value}
-      </Text>
-    </View>
-  );
-}
+// The most that a card's edges and icon take from the screen's width.
+const CARD_EDGES = 80;
 
-const styles = StyleSheet.create({
-  figure: { alignItems: 'flex-end', maxWidth: '45%' },
-  value: { textAlign: 'right', maxWidth: '100%' },
-});
+/** An amount that stays on one line at large text sizes. Its row must let it drop below its neighbours. */
+export function Figure({ variant = 'amount', ...props }: Props) {
+  const { mostScale } = useFittedText(props.children, typography[variant], CARD_EDGES);
+  return <Text {...props} variant={variant} mostScale={mostScale} />;
+}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BAR_TEXT_SCALE, colours, pageWidth, shadows, sizes, space } from '@/theme';
+import { useFittedText } from '@/hooks/useFittedText';
+import { colours, pageWidth, shadows, sizes, space, typography } from '@/theme';
 import { goBack } from '@/utils/navigation';
 
 import { Button } from './Button';
@@ -21,9 +22,16 @@ export interface HeaderProps {
   toolbar?: ReactNode;
 }
 
+// What the bar's edges and buttons take from the screen's width.
+const BESIDE_BACK = 76;
+const BESIDE_ACTIONS = 190;
+
 export function Header({ title, subtitle, tab, actions, toolbar }: HeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const takenBeside = actions ? BESIDE_ACTIONS : BESIDE_BACK;
+  const fittedTitle = useFittedText(title, typography.header, takenBeside);
+  const fittedSubtitle = useFittedText(subtitle ?? '', typography.label, takenBeside);
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={[pageWidth, styles.content]}>
@@ -38,11 +46,11 @@ export function Header({ title, subtitle, tab, actions, toolbar }: HeaderProps) 
             />
           )}
           <View style={[styles.titles, tab && styles.inset]}>
-            <Text variant="header" role="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text variant="header" role="heading" numberOfLines={2} mostScale={fittedTitle.mostScale}>
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="label" colour="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              <Text variant="label" colour="muted" numberOfLines={1} mostScale={fittedSubtitle.mostScale}>
                 {subtitle}
               </Text>
             )}

@@ -6,6 +6,7 @@ import { currentPrompt } from '@/utils/prompts';
 import { resumeToast } from '@/utils/toast';
 
 import { PromptHost } from './PromptHost';
+import { MostTextScale } from './Text';
 
 interface Props {
   label: string;
@@ -27,7 +28,10 @@ export function Overlay({ label, onClose, children }: Props) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={back}>
       <GestureHandlerRootView>
-        <PromptHost>{children}</PromptHost>
+        {/* It may have been opened from a bar. */}
+        <MostTextScale value={Infinity}>
+          <PromptHost>{children}</PromptHost>
+        </MostTextScale>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -2,11 +2,12 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardShown } from '@/hooks/useKeyboardShown';
-import { colours, pageWidth, space } from '@/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { BAR_TEXT_SCALE, colours, pageWidth, space } from '@/theme';
 
 import { Backdrop } from './Backdrop';
 import { Header, type HeaderProps } from './Header';
+import { MostTextScale } from './Text';
 
 interface Props extends HeaderProps {
   /** Buttons that float over the bottom edge, from the right. They hide under the keyboard. */
@@ -14,17 +15,20 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-const BottomRoom = createContext(0);
+/** What covers the bottom of a list, which must be able to scroll clear of it. */
+export const BottomRoom = createContext(0);
 
 export function Screen({ floating, children, ...header }: Props) {
   const { bottom } = useSafeAreaInsets();
-  const keyboardShown = useKeyboardShown();
+  const keyboardShown = useKeyboardHeight() > 0;
   const [floatingHeight, setFloatingHeight] = useState(0);
   const edge = (header.tab ? 0 : bottom) + space.l;
   return (
     <View style={styles.screen}>
       <Backdrop />
-      <Header {...header} />
+      <MostTextScale value={BAR_TEXT_SCALE}>
+        <Header {...header} />
+      </MostTextScale>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <BottomRoom value={edge + (floating ? floatingHeight + space.m : 0)}>{children}</BottomRoom>
       </KeyboardAvoidingView>
@@ -33,7 +37,7 @@ export function Screen({ floating, children, ...header }: Props) {
           onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
           style={[styles.floating, { bottom: edge }, keyboardShown && styles.hidden]}
         >
-          {floating}
+          <MostTextScale value={BAR_TEXT_SCALE}>{floating}</MostTextScale>
         </View>
       ) : null}
     </View>

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { colours, pageWidth, radii, space } from '@/theme';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { BottomRoom } from './Screen';
 import { Text } from './Text';
 
 interface Props {
@@ -27,15 +29,16 @@ const Handle = () => <View style={styles.handle} />;
 export function Sheet({ title, onClose, tall, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomRoom = insets.bottom + useKeyboardHeight() + space.l;
   const content = (
-    <View style={[pageWidth, tall ? styles.fill : { paddingBottom: insets.bottom + space.l }]}>
+    <View style={[pageWidth, tall ? styles.fill : { paddingBottom: bottomRoom }]}>
       <Row spread style={styles.heading}>
         <Text variant="header" role="heading">
           {title}
         </Text>
         <Button label={t('common.close')} icon="close" layout="icon" variant="grey" onPress={onClose} />
       </Row>
-      {children}
+      <BottomRoom value={bottomRoom}>{children}</BottomRoom>
     </View>
   );
   return (

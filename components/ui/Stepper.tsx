@@ -4,9 +4,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { steppedQuantity } from '@/domain/lineItems';
 import type { DecimalText } from '@/domain/types';
 import { useAutosave } from '@/hooks/useAutosave';
-import { useTextWidth } from '@/hooks/useTextWidth';
+import { useFittedText } from '@/hooks/useFittedText';
 import { rules } from '@/i18n/rules';
-import { colours, radii, sizes, space, typography } from '@/theme';
+import { BAR_TEXT_SCALE, colours, radii, sizes, space, typography } from '@/theme';
+import { scaledFont } from '@/theme/textScale';
 
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
@@ -22,7 +23,8 @@ interface Props {
   onChange: (value: DecimalText) => unknown;
 }
 
-const DIGIT_WIDTH = 10;
+// What the card's edges, the two buttons and the unit take from the screen's width.
+const TAKEN_BESIDE = 200;
 
 export function Stepper({ name, value, unit, onChange }: Props) {
   const { t } = useTranslation();
@@ -32,7 +34,8 @@ export function Stepper({ name, value, unit, onChange }: Props) {
     numeric: true,
     onSave: onChange,
   });
-  const width = useTextWidth((input.value.length + 2) * DIGIT_WIDTH);
+  // One digit more leaves room for the caret, and for the next key.
+  const { mostScale, width } = useFittedText(`${input.value}0`, typography.title, TAKEN_BESIDE);
 
   async function step(direction: 1 | -1) {
     const current = await finish();
@@ -63,9 +66,15 @@ export function Stepper({ name, value, unit, onChange }: Props) {
           inputMode="decimal"
           returnKeyType="done"
           selectTextOnFocus
-          style={[styles.input, { width }, error !== undefined && styles.invalid]}
+          maxFontSizeMultiplier={mostScale}
+          style={[
+            styles.input,
+            scaledFont(typography.title, mostScale),
+            { width },
+            error !== undefined && styles.invalid,
+          ]}
         />
-        <Text variant="detail" colour="muted" style={styles.unit}>
+        <Text variant="detail" colour="muted" mostScale={BAR_TEXT_SCALE} style={styles.unit}>
           {unit}
         </Text>
         {stepButton(1)}
@@ -87,7 +96,6 @@ const styles = StyleSheet.create({
   },
   plus: { backgroundColor: colours.greenBright },
   input: {
-    ...typography.title,
     minWidth: sizes.touch,
     minHeight: sizes.touch,
     flexShrink: 1,

@@ -1,1 +1,0 @@
-module.exports = jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default;
