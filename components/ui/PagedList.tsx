@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import type { PagedRows } from '@/hooks/usePagedList';
@@ -11,12 +11,18 @@ interface Props<Row> extends Omit<FlatListProps<Row>, 'data'> {
   empty: ReactElement;
 }
 
+const SCREENFUL = 7;
+
 /** A `usePagedList` with its empty, loading and error states. */
-export function PagedList<Row extends { id: string }>({ list, empty, ...props }: Props<Row>) {
+export function PagedList<Row>({ list, empty, ...props }: Props<Row>) {
+  // The first screenful changes at once, and the rows below it follow.
+  const rows = list.data ?? [];
+  const below = useDeferredValue(list.data)?.slice(SCREENFUL, rows.length) ?? [];
   return (
     <FlatList
-      data={list.data}
-      keyExtractor={(row) => row.id}
+      data={[...rows.slice(0, SCREENFUL), ...below]}
+      // By position, so that a new search fills in the rows that are there, which is far quicker than making new ones.
+      keyExtractor={(_row, index) => String(index)}
       onEndReached={list.loadMore}
       onEndReachedThreshold={0.25}
       windowSize={5}
