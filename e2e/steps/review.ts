@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Finding, LineItem, Project } from '../../domain/types';
-import { fourColours } from '../../testing/sampleImages';
-import { editDatabase, insertRow } from '../support/database';
-import { insertProject } from '../support/seed';
+import { editDatabase } from '../support/database';
+import { insertPhoto, insertProject, storePhotoFiles } from '../support/seed';
 
 import { button, field, heading } from './app';
 
@@ -25,47 +22,10 @@ export const jobTick = (page: Page, thing: string) =>
   page.getByRole('checkbox', { name: new RegExp(`^${thing}: `) });
 export const runningTotal = (page: Page) => page.getByRole('status', { name: 'Total' });
 
-async function storePhotoFiles(page: Page, names: string[]) {
-  const picture = (await fourColours().jpeg().toBuffer()).toString('base64');
-  await page.evaluate(
-    async ([fileNames, base64]) => {
-      const root = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('files', { create: true });
-      const folder = await root.getDirectoryHandle('photos', { create: true });
-      for (const name of fileNames) {
-        const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
-        await file.write(Uint8Array.fromBase64(base64));
-        await file.close();
-      }
-    },
-    [names, picture] as const,
-  );
-}
-
 /** Gives a project photos with stored findings, and opens their review. */
 export async function reviewRun(page: Page, projectId: string, run: Run) {
-  const photos = run.map((findings) => ({ id: randomUUID(), findings }));
-  await editDatabase(page, (db) => {
-    for (const { id, findings } of photos) {
-      const analysis = findings && JSON.stringify({ modelVersion: 'seeded', findings });
-      const takenAt = new Date().toISOString();
-      insertRow(db, 'photos', {
-        id,
-        projectId,
-        filePath: `photos/${id}.jpg`,
-        width: 4,
-        height: 3,
-        takenAt,
-        analysed: false,
-        analysis,
-      });
-    }
-  });
-  await storePhotoFiles(
-    page,
-    photos.map(({ id }) => `${id}.jpg`),
-  );
+  const ids = await editDatabase(page, (db) => run.map((findings) => insertPhoto(db, projectId, findings)));
+  await storePhotoFiles(page, ids);
   await page.goto(`/project/${projectId}/review`);
   await expect(heading(page, 'Review suggestions')).toBeVisible();
 }

@@ -6,7 +6,8 @@ import type { Database } from 'node-sqlite3-wasm';
 import { blankLine } from '../../domain/lineItems';
 import { foldForSearch } from '../../domain/search';
 import { computeTotals } from '../../domain/totals';
-import type { Estimate, LineItem, Project } from '../../domain/types';
+import type { Estimate, Finding, LineItem, Project } from '../../domain/types';
+import { fourColours } from '../../testing/sampleImages';
 
 import { editDatabase, insertRow } from './database';
 
@@ -54,6 +55,40 @@ export function insertProject(
     searchText: foldForSearch(`${project.clientName} ${project.title}`),
   });
   return project.id;
+}
+
+/** Inserts the row alone, and gives its id for `storePhotoFiles`. Null findings are an analysis that failed. */
+export function insertPhoto(db: Database, projectId: string, findings: Finding[] | null = null): string {
+  const id = randomUUID();
+  insertRow(db, 'photos', {
+    id,
+    projectId,
+    filePath: `photos/${id}.jpg`,
+    width: 4,
+    height: 3,
+    takenAt: new Date().toISOString(),
+    analysed: false,
+    analysis: findings && JSON.stringify({ modelVersion: 'seeded', findings }),
+  });
+  return id;
+}
+
+export async function storePhotoFiles(page: Page, ids: string[]) {
+  const picture = (await fourColours().jpeg().toBuffer()).toString('base64');
+  await page.evaluate(
+    async ([photoIds, base64]) => {
+      const root = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('files', { create: true });
+      const folder = await root.getDirectoryHandle('photos', { create: true });
+      for (const id of photoIds) {
+        const file = await (await folder.getFileHandle(`${id}.jpg`, { create: true })).createWritable();
+        await file.write(Uint8Array.fromBase64(base64));
+        await file.close();
+      }
+    },
+    [ids, picture] as const,
+  );
 }
 
 /** Puts a project straight into the database of an app that has been opened, and opens its editor. */
