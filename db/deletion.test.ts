@@ -71,18 +71,33 @@ describe('deleting a project', () => {
     expect(device.search(MARKER)).toEqual([]);
   });
 
-  it.each<[string, () => Promise<unknown>]>([
-    ['the app goes to the background', () => store.dispatch(enterBackground())],
-    ['it next starts', launchedStore],
-  ])('clears a stale copy from a page’s spare room when %s', async (_when, next) => {
+  async function deleteLeavingStaleCopy() {
     await store.dispatch(removeProject(await addMarkedProject(store)));
     await quitApp();
     // The phones' SQLite leaves such copies by itself, and this engine does not. Page 2 is the company's.
     const bytes = readFileSync(device.path(DATABASE_FILE));
     bytes.write(MARKER, 4096 + 1000);
     device.put(DATABASE_FILE, bytes);
+  }
 
+  it.each<[string, () => Promise<unknown>]>([
+    ['the app goes to the background', () => store.dispatch(enterBackground())],
+    ['it next starts', launchedStore],
+  ])('clears a stale copy from a page’s spare room when %s', async (_when, next) => {
+    await deleteLeavingStaleCopy();
     await next();
+    expect(device.search(MARKER)).toEqual([]);
+  });
+
+  it('does not hold up a launch to rewrite a large database, but does so once the user leaves', async () => {
+    const lines = Array.from({ length: 200 }, () => sampleLine({ description: 'x'.repeat(5000) }));
+    for (const copy of [lines, lines.map((line) => ({ ...line, id: `${line.id}-2` }))])
+      await store.dispatch(createEstimate(sampleProject({}, copy)));
+    await deleteLeavingStaleCopy();
+
+    const relaunched = await launchedStore();
+    expect(device.search(MARKER)).toEqual([DATABASE_FILE]);
+    await relaunched.dispatch(enterBackground());
     expect(device.search(MARKER)).toEqual([]);
   });
 

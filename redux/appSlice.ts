@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { syncBuiltInItems } from '@/db/builtInItems';
-import { compactIfDue } from '@/db/compact';
+import { compactIfDue, compactIfQuick } from '@/db/compact';
 import { eraseAll, finishErasing } from '@/db/eraseAll';
 import { sweepOrphans } from '@/db/sweep';
 import { readStorageUsage, type StorageUsage } from '@/db/usage';
@@ -43,10 +43,11 @@ const load = (): AppThunk<boolean> => async (dispatch) => {
   return true;
 };
 
-const tidy = () => Promise.all([clearCacheCopies(), sweepOrphans().then(compactIfDue)]);
+const tidy = (compact: () => Promise<void>) =>
+  Promise.all([clearCacheCopies(), sweepOrphans().then(compact)]);
 
 export const launch = (): AppThunk => async (dispatch) => {
-  if (await dispatch(load())) tidy().catch(showError);
+  if (await dispatch(load())) tidy(compactIfQuick).catch(showError);
 };
 
 /** The system may end the app at any time from now on, and nobody is waiting for the database. */
@@ -61,7 +62,7 @@ export const deleteAllData = (): AppThunk => async (dispatch) => {
   await eraseAll();
   try {
     // First launch must not show while a photo is still there.
-    await tidy();
+    await tidy(compactIfDue);
   } finally {
     dispatch(dataErased());
     await dispatch(load());
