@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { colours, sizes, type Colour } from '@/theme';
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ name, colour = 'slate', size = sizes.icon }: Props) {
+export const Icon = memo(function Icon({ name, colour = 'slate', size = sizes.icon }: Props) {
   return <MaterialCommunityIcons name={name} color={colours[colour]} size={size} aria-hidden />;
-}
+});

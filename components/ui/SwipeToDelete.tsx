@@ -1,4 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,16 +24,16 @@ interface Props {
 
 const BIN_WIDTH = 88;
 
-/** Swiping left deletes. The row must offer a button that does the same. */
-export function SwipeToDelete({ onDelete, children }: Props) {
+const Content = createContext<ReactNode>(null);
+
+function ContentSlot() {
+  return useContext(Content);
+}
+
+// It is slow to render, so new content goes round it by way of the context.
+const Slider = memo(function Slider({ onOpen }: { onOpen: () => Promise<unknown> }) {
   const row = useRef<SwipeableMethods>(null);
   const [swiping, setSwiping] = useState(false);
-
-  async function deleteAndClose() {
-    await onDelete().catch(showError);
-    row.current?.close();
-  }
-
   return (
     <Swipeable
       ref={row}
@@ -32,14 +41,30 @@ export function SwipeToDelete({ onDelete, children }: Props) {
       overshootRight={false}
       containerStyle={styles.container}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillOpen={() => void deleteAndClose()}
+      onSwipeableWillOpen={() => void onOpen().then(() => row.current?.close())}
       onSwipeableClose={() => setSwiping(false)}
       renderRightActions={() => (
         <View style={styles.bin}>{swiping && <Icon name="delete-outline" colour="white" />}</View>
       )}
     >
-      <Swiping value={swiping}>{children}</Swiping>
+      <Swiping value={swiping}>
+        <ContentSlot />
+      </Swiping>
     </Swipeable>
+  );
+});
+
+/** Swiping left deletes. The row must offer a button that does the same. */
+export function SwipeToDelete({ onDelete, children }: Props) {
+  const latest = useRef(onDelete);
+  useLayoutEffect(() => {
+    latest.current = onDelete;
+  });
+  const onOpen = useCallback(() => latest.current().catch(showError), []);
+  return (
+    <Content value={children}>
+      <Slider onOpen={onOpen} />
+    </Content>
   );
 }
 
