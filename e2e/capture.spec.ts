@@ -77,6 +77,16 @@ test('camera photos go through the real model, and keep their results after a re
   await expect(shownText(page, 'Analysis failed')).toBeHidden();
 });
 
+test('the browser’s Back leads from the first photos to the estimate', async ({ page }) => {
+  await openApp(page);
+  await createProject(page, { start: 'Start from photos' });
+  await button(page, 'Library').waitFor();
+  await page.goBack();
+  await expect(button(page, 'Add item')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Projects')).toBeVisible();
+});
+
 test('launch does not load the model', async ({ page, context }) => {
   const requests: string[] = [];
   context.on('request', (request) => /\.tflite|litert/.test(request.url()) && requests.push(request.url()));

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { setPreferences } from '@/redux/preferencesSlice';
 import { createProject } from '@/redux/projectThunks';
 import { createProjectFromTemplate } from '@/redux/templateUseThunks';
+import { historyRecorded } from '@/utils/historyRecorded';
 import { newId } from '@/utils/newId';
 
 /** The New Project form, and its ways of starting. `given` is the template whose "Use" led here. */
@@ -39,7 +40,9 @@ export function useNewProject(given?: Template) {
     form.handleSubmit(async (details) => {
       await dispatch(createProject(id, details));
       await open(details);
-      if (from === 'photos') router.push({ pathname: '/project/[id]/capture', params: { id } });
+      if (from === 'blank') return;
+      await historyRecorded();
+      router.push({ pathname: '/project/[id]/capture', params: { id } });
     })();
 
   /** The template gives the title and trade, unless the user has. `closePicker` uncovers the form or the editor. */
