@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import { lineTotal } from '@/domain/totals';
 import type { LineItem } from '@/domain/types';
+import { useTextWidth } from '@/hooks/useTextWidth';
 import { money } from '@/i18n/format';
 import { colours, sizes, space } from '@/theme';
 
@@ -38,6 +39,8 @@ interface Props {
 export const LineRow = memo(function LineRow(props: Props) {
   const { line, currency, highlighted, expanded, first, last, actions } = props;
   const { t } = useTranslation();
+  // Two marks stack beside the stepper, which is shorter than dropping it below them.
+  const marksWidth = useTextWidth(line.needsMeasure || line.confidence !== null ? 110 : 0);
   const { id, name, unit } = line;
   const total = money(lineTotal(line), currency);
   const detail = t('editor.lineDetail', {
@@ -87,7 +90,7 @@ export const LineRow = memo(function LineRow(props: Props) {
             onPress={() => props.onExpand(expanded ? null : id)}
           />
           <Row wrap style={styles.controls}>
-            <Row wrap style={styles.marks}>
+            <Row wrap style={[styles.marks, { flexBasis: marksWidth }]}>
               {line.confidence !== null && <ConfidenceBadge confidence={line.confidence} />}
               {line.needsMeasure && <MeasureTag name={name} onPress={() => props.onMeasure(line)} />}
             </Row>

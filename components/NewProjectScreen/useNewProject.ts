@@ -31,7 +31,7 @@ export function useNewProject(given?: Template) {
   const allowLeaving = useLeaveGuard(isDirty);
 
   async function open({ trade }: ProjectDetails) {
-    await dispatch(setPreferences({ lastTrade: trade }));
+    await dispatch(setPreferences({ lastTrade: trade, catalogueTrade: trade }));
     allowLeaving();
     router.replace({ pathname: '/project/[id]', params: { id } });
   }
