@@ -6,6 +6,7 @@ import {
   fetchStorageUsage,
   launch,
   selectNeedsSetup,
+  tidyAfterLaunch,
 } from '@/redux/appSlice';
 import { saveOwnItem } from '@/redux/catalogueSlice';
 import { saveCompany } from '@/redux/companySlice';
@@ -156,6 +157,7 @@ describe('launching', () => {
     const relaunched = createStore();
 
     await relaunched.dispatch(launch());
+    void relaunched.dispatch(tidyAfterLaunch());
     await listProjects({ search: '', status: null }, 50);
     expect(device.files('documents/files')).toHaveLength(1200);
 

@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { errors } from '@/i18n/en/errors';
@@ -97,4 +97,11 @@ it('says that the data is damaged, and offers no empty app in its place', async 
   await renderApp();
   await screen.findByText(errors.databaseDamaged);
   expect(screen.queryByText('Company setup')).toBeNull();
+});
+
+it('sweeps an orphaned file soon after launch', async () => {
+  await install(sampleProject());
+  device.put('documents/files/photos/orphan.jpg', 'photo');
+  await renderApp();
+  await waitFor(() => expect(device.files('documents/files')).toEqual([]));
 });

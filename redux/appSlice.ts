@@ -30,24 +30,23 @@ const { phaseChanged } = appSlice.actions;
 export const selectNeedsSetup = (state: RootState) =>
   !state.preferences.setupDone && state.company.name === '';
 
-const load = (): AppThunk<boolean> => async (dispatch) => {
+export const launch = (): AppThunk => async (dispatch) => {
   try {
     await finishErasing();
     await syncBuiltInItems(BUILT_IN.items);
     await Promise.all([dispatch(loadCompany()), dispatch(loadHourlyRates()), dispatch(loadPreferences())]);
+    dispatch(phaseChanged({ phase: 'ready' }));
   } catch (error) {
     dispatch(phaseChanged({ phase: 'failed', message: describeError(error) }));
-    return false;
   }
-  dispatch(phaseChanged({ phase: 'ready' }));
-  return true;
 };
 
 const tidy = (compact: () => Promise<void>) =>
   Promise.all([clearCacheCopies(), sweepOrphans().then(compact)]);
 
-export const launch = (): AppThunk => async (dispatch) => {
-  if (await dispatch(load())) tidy(compactIfQuick).catch(showError);
+/** Clears up what the last run left. It does nothing unless `launch` could read the data. */
+export const tidyAfterLaunch = (): AppThunk => async (_dispatch, getState) => {
+  if (getState().app.phase === 'ready') await tidy(compactIfQuick).catch(showError);
 };
 
 /** The system may end the app at any time from now on, and nobody is waiting for the database. */
@@ -65,7 +64,7 @@ export const deleteAllData = (): AppThunk => async (dispatch) => {
     await tidy(compactIfDue);
   } finally {
     dispatch(dataErased());
-    await dispatch(load());
+    await dispatch(launch());
   }
 };
 

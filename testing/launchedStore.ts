@@ -1,5 +1,5 @@
 import type { Estimate } from '@/domain/types';
-import { launch } from '@/redux/appSlice';
+import { launch, tidyAfterLaunch } from '@/redux/appSlice';
 import { createEstimate } from '@/redux/estimateThunks';
 import { setPreferences } from '@/redux/preferencesSlice';
 import { createStore, type AppStore } from '@/redux/store';
@@ -14,6 +14,7 @@ export async function launchedStore(): Promise<AppStore> {
   device.recover();
   const store = createStore();
   await store.dispatch(launch());
+  await store.dispatch(tidyAfterLaunch());
   await device.idle();
   return store;
 }

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { launch } from '@/redux/appSlice';
+import { launch, tidyAfterLaunch } from '@/redux/appSlice';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 
 interface Props {
   fontsSettled: boolean;
   children: ReactNode;
 }
+
+// Any sooner, and the sweep of a few thousand photos slows the first screen by half.
+const TIDY_AFTER_MS = 1000;
 
 void preventAutoHideAsync();
 
@@ -25,6 +28,11 @@ export function LaunchGate({ fontsSettled, children }: Props) {
   useEffect(() => {
     if (settled) hide();
   }, [settled]);
+  useEffect(() => {
+    if (app.phase !== 'ready') return;
+    const timer = setTimeout(() => void dispatch(tidyAfterLaunch()), TIDY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [app.phase, dispatch]);
 
   if (!settled) return null;
   if (app.phase !== 'failed') return children;
