@@ -120,6 +120,21 @@ test('the catalogue takes own prices, rates and items', async ({ page }) => {
   await expect(page.getByText('Electric widget')).toHaveCount(0);
 });
 
+test('a list scrolls to its end, and a search starts again from the top', async ({ page }) => {
+  await editDatabase(page, (db) => {
+    for (let age = 0; age < 60; age++)
+      insertProject(db, { title: `Job ${age}`, updatedAt: new Date(2026, 0, 1, -age).toISOString() });
+  });
+  await page.goto('/');
+  await projectRow(page, 'Job 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(projectRow(page, 'Job 59')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await field(page, 'Search by client or title').fill('job');
+  await expect(projectRow(page, 'Job 0')).toBeInViewport();
+});
+
 test('a screen that fails offers a way back', async ({ page }) => {
   await editDatabase(page, (db) => {
     insertProject(db, {}, numberedLines(1));

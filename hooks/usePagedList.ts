@@ -8,6 +8,8 @@ const FIRST_PAGE = 16;
 
 export interface PagedRows<Row> extends Loaded<Row[]> {
   loadMore: () => void;
+  /** Changes with each new search or filter. */
+  query: unknown;
 }
 
 /** Reads only as many rows as have been scrolled to. A new `load`, as for a new search, starts again from the top. */
@@ -24,5 +26,5 @@ export function usePagedList<Row>(
   const loadMore = () => {
     if ((loaded.data?.length ?? 0) >= limit) setGrown({ load, limit: limit * 2 });
   };
-  return { ...loaded, loadMore };
+  return { ...loaded, loadMore, query: load };
 }
