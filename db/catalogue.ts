@@ -1,5 +1,6 @@
 import { currentPrice } from '@/domain/pricing';
 import { foldForSearch } from '@/domain/search';
+import { tradeReadings } from '@/domain/tradeSearch';
 import type { CatalogueItem, DecimalText, PricedItem, Trade } from '@/domain/types';
 
 import { withDatabase } from './connection';
@@ -27,7 +28,7 @@ async function selectPriced(clauses: string, params: (string | number)[]): Promi
 }
 
 export async function listCatalogue({ search, trade }: CatalogueQuery, limit: number): Promise<PricedItem[]> {
-  const matching = searchCondition(search);
+  const matching = searchCondition(tradeReadings(search));
   const inTrades = (comparison: '=' | '<>', most: number) =>
     selectPriced(`WHERE trade ${comparison} ? AND ${matching.sql} ORDER BY trade, searchText LIMIT ?`, [
       trade,

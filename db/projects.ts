@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { foldForSearch } from '@/domain/search';
+import { foldForSearch, searchWords } from '@/domain/search';
 import { computeTotals } from '@/domain/totals';
 import type { DecimalText, Project, ProjectEstimate, Status } from '@/domain/types';
 import { clearCacheCopies } from '@/storage/cacheCopies';
@@ -39,7 +39,7 @@ export const writeProject = (db: SQLiteDatabase, { header, items }: ProjectEstim
   ]);
 
 export function listProjects({ search, status }: ProjectQuery, limit: number): Promise<ProjectSummary[]> {
-  const matching = searchCondition(search);
+  const matching = searchCondition([searchWords(search)]);
   return withDatabase((db) =>
     db.getAllAsync<ProjectSummary>(
       `SELECT id, title, clientName, trade, currency, status, updatedAt, total FROM projects

@@ -1,7 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { searchWords } from '@/domain/search';
-
 /** How a row holds a value: booleans as 0 or 1, and nested objects as JSON. */
 export type Row<T> = {
   [K in keyof T]: T[K] extends boolean
@@ -25,8 +23,8 @@ export async function upsertRows(db: SQLiteDatabase, table: string, rows: readon
   );
 }
 
-/** A condition on `searchText`. Unlike LIKE, `instr` gives no meaning to % and _. */
-export function searchCondition(query: string) {
-  const params = searchWords(query);
-  return { sql: params.map(() => 'instr(searchText, ?)').join(' AND ') || 'true', params };
+/** That `searchText` holds every word of one of the readings. Unlike LIKE, `instr` gives no meaning to % and _. */
+export function searchCondition(readings: readonly string[][]) {
+  const holdsAll = (words: string[]) => words.map(() => 'instr(searchText, ?)').join(' AND ') || 'true';
+  return { sql: `(${readings.map(holdsAll).join(' OR ')})`, params: readings.flat() };
 }

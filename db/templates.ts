@@ -4,6 +4,7 @@ import { foldForSearch } from '@/domain/search';
 import type { TemplateOutline } from '@/domain/templateCoverage';
 import type { LinkedLine } from '@/domain/templatePrices';
 import { summaryOf, type TemplateSummary } from '@/domain/templates';
+import { tradeReadings } from '@/domain/tradeSearch';
 import { TRADES, type Template, type TemplateEstimate, type Trade } from '@/domain/types';
 
 import { withDatabase } from './connection';
@@ -47,7 +48,7 @@ const selectSummaries = (clauses: string, params: (string | number)[]) =>
   );
 
 export function listTemplatesByTrade(search: string, limit: number) {
-  const { sql, params } = searchCondition(search);
+  const { sql, params } = searchCondition(tradeReadings(search));
   return selectSummaries(`WHERE ${sql} ORDER BY instr(?, trade), sortName, id LIMIT ?`, [
     ...params,
     TRADES.join(),
@@ -57,7 +58,7 @@ export function listTemplatesByTrade(search: string, limit: number) {
 
 /** Those that have items: one trade first, and within each group the most recently used. */
 export function listTemplatesToUse({ search, trade }: TemplateQuery, limit: number) {
-  const { sql, params } = searchCondition(search);
+  const { sql, params } = searchCondition(tradeReadings(search));
   return selectSummaries(
     `WHERE itemCount > 0 AND ${sql} ORDER BY trade <> ?, lastUsedAt DESC, sortName, id LIMIT ?`,
     [...params, trade, limit],

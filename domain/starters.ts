@@ -1,7 +1,8 @@
 import { BUILT_IN } from './builtInCatalogue';
 import type { StarterTemplate } from './jobs';
 import { lineFromCatalogue, withQuantity } from './lineItems';
-import { foldForSearch, searchWords } from './search';
+import { foldForSearch } from './search';
+import { tradeReadings } from './tradeSearch';
 import type { LineItem, PricedItem, Trade } from './types';
 
 const ITEM_NAMES = new Map(BUILT_IN.items.map((item) => [item.id, item.name]));
@@ -12,11 +13,11 @@ export const startersOf = (trade: Trade) => BUILT_IN.starters.filter((starter) =
 
 /** By name or by item, with one trade's first. */
 export function searchStarters(search: string, first: Trade): StarterTemplate[] {
-  const words = searchWords(search);
+  const readings = tradeReadings(search);
   const found = BUILT_IN.starters.filter(({ name, lines }) => {
-    if (words.length === 0) return true;
+    if (search === '') return true;
     const text = foldForSearch([name, ...lines.map(({ item }) => ITEM_NAMES.get(item))].join(' '));
-    return words.every((word) => text.includes(word));
+    return readings.some((words) => words.every((word) => text.includes(word)));
   });
   return [...found.filter(({ trade }) => trade === first), ...found.filter(({ trade }) => trade !== first)];
 }
