@@ -143,10 +143,11 @@ describe('labels', () => {
 describe('jobs', () => {
   it.each(jobs)('$id is complete, lean and makes sense at quantity 1', (job) => {
     expect(Object.keys(labels)).toContain(job.modelLabel);
-    expect(COUNTED.includes(job.modelLabel) ? [null] : [null, 'length', 'area', 'walls']).toContain(
+    expect(COUNTED.includes(job.modelLabel) ? [null] : [null, 'length', 'area', 'walls', 'room']).toContain(
       job.measure,
     );
-    expect(job.lines.length).toBeLessThanOrEqual(5);
+    // A whole room is three jobs in one.
+    expect(job.lines.length).toBeLessThanOrEqual(job.measure === 'room' ? 8 : 5);
     expect(repeats(job.lines.map((line) => line.item))).toEqual([]);
     expect(new Set(job.lines.map((line) => itemOf(line.item).kind)).size).toBe(2);
     expect(job.lines.some((line) => line.measured)).toBe(job.measure !== null);
@@ -157,6 +158,9 @@ describe('jobs', () => {
       expect(item.id).not.toBe(callOuts[job.trade]);
       if (line.measured) {
         expect(['m', 'm²', 'm³', 'L', 'kg', 'each']).toContain(item.unit);
+        expect(job.measure === 'room' ? [undefined, 'ceiling', 'perimeter'] : [undefined]).toContain(
+          line.measured.of,
+        );
         expect([line.measured.factor, line.measured.coverage].every(isPositive)).toBe(true);
       } else {
         expect(job.measure === null ? ['each', 'lot'] : ['lot']).toContain(item.unit);

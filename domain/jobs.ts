@@ -1,16 +1,18 @@
 import type { CatalogueItem, DecimalText, Trade } from './types';
 
-/** What a measured job asks for: a run in m, a flat area in m², or the wall area of a room in m². */
-export type MeasureKind = 'length' | 'area' | 'walls';
+/** What a measured job asks for: a run in m, a flat area in m², a wall area in m², or a room's three sizes. */
+export type MeasureKind = 'length' | 'area' | 'walls' | 'room';
+
+export type RoomPart = 'ceiling' | 'perimeter';
 
 export interface JobLine {
   /** The id of a built-in item of the job's trade. */
   item: string;
   /**
    * Present on lines that follow the job's measurement: quantity = measurement × factor ÷ coverage.
-   * Two coats at 9 m²/L is factor 2, coverage 9.
+   * Two coats at 9 m²/L is factor 2, coverage 9. A `room` job's lines follow the walls unless they have `of`.
    */
-  measured?: { factor: DecimalText; coverage: DecimalText };
+  measured?: { factor: DecimalText; coverage: DecimalText; of?: RoomPart };
 }
 
 /** The materials and labour of one usual piece of work on a thing that the model can see. */

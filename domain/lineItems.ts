@@ -3,7 +3,7 @@ import { LIMITS } from './limits';
 import type { DecimalText, LineItem, PricedItem, Unit } from './types';
 import type { LineItemFields } from './validation';
 
-const MEASURED_UNITS: readonly Unit[] = ['m', 'm²', 'm³', 'L'];
+export const MEASURED_UNITS: readonly Unit[] = ['m', 'm²', 'm³', 'L'];
 
 export const blankLine = (id: string): LineItem => ({
   id,

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { BUILT_IN, findJob } from './builtInCatalogue';
 import { blankLine, lineFromCatalogue } from './lineItems';
-import { applyMeasurement, planMeasuring, type Measuring } from './measuring';
+import { applyMeasurement, planMeasuring } from './measuring';
+import type { Measuring } from './sizes';
 import type { LineItem } from './types';
 import { createRules } from './validation';
 
@@ -14,23 +15,27 @@ function catalogueLine(itemId: string, id = itemId): LineItem {
 const jobLines = (jobId: string, prefix = '') =>
   findJob(jobId)!.lines.map(({ item }) => ({ ...catalogueLine(item, prefix + item), jobId }));
 
-function measure(line: LineItem, lines: LineItem[], measuring: Partial<Measuring>) {
+function measure(line: LineItem, lines: LineItem[], ...parts: Partial<Measuring>[]) {
   const plan = planMeasuring(line, lines);
   const defaults = {
     shape: plan.shapes[0],
     sizes: {},
+    inches: {},
     openings: { doors: 1, windows: 1 },
     lengthUnit: 'metres',
   } as const;
-  return applyMeasurement(plan, { ...defaults, ...measuring });
+  return applyMeasurement(
+    plan,
+    parts.map((part) => ({ ...defaults, ...part })),
+  );
 }
 
-const measureJob = (jobId: string, measuring: Partial<Measuring>) => {
+const measureJob = (jobId: string, ...parts: Partial<Measuring>[]) => {
   const lines = jobLines(jobId);
   return measure(
     lines.find(({ unit }) => unit !== 'lot')!,
     lines,
-    measuring,
+    ...parts,
   );
 };
 
@@ -46,6 +51,53 @@ describe('a job', () => {
         'painting.paint-walls': '30.26',
       },
     });
+  });
+
+  test('a whole room comes to what its walls, ceiling and trim do apart', () => {
+    const apart = [
+      measureJob('painting.room-walls', { sizes: ROOM }),
+      measureJob('painting.room-ceiling', { sizes: ROOM }),
+      measureJob('painting.room-trim', { sizes: { length: '14' } }),
+    ].map((result) => (typeof result === 'string' ? result : result.quantities));
+    expect(measureJob('painting.room-whole', { sizes: ROOM })).toEqual({
+      measurement: '30.26',
+      quantities: Object.assign({}, ...apart),
+    });
+  });
+
+  test('several rooms add up before the paint is rounded', () => {
+    const hall = { sizes: { length: '5', width: '1.2', height: '2.4' }, openings: { doors: 3, windows: 0 } };
+    expect(measureJob('painting.room-whole', { sizes: ROOM }, hall)).toMatchObject({
+      measurement: '54.17',
+      quantities: {
+        'painting.ceiling-paint': '4',
+        'painting.paint-ceiling': '18',
+        'painting.trim-enamel': '1',
+        'painting.paint-trim': '26.4',
+      },
+    });
+  });
+
+  test('a sound room does not hide an unfinished or impossible one', () => {
+    const withRoom = (height: string) =>
+      measureJob('painting.room-walls', { sizes: ROOM }, { sizes: { ...ROOM, height } });
+    expect(withRoom('0')).toBe('incomplete');
+    expect(withRoom('0.1')).toBe('noWallLeft');
+  });
+
+  test('feet and inches equal the same length in inches alone', () => {
+    const fence = (length: number, inches: number) =>
+      measureJob('carpentry.fence-replace', {
+        sizes: { length: `${length}` },
+        inches: { length: `${inches}` },
+        lengthUnit: 'feet',
+      });
+    expect(fence(12, 6)).toMatchObject({ measurement: '3.81' });
+    fc.assert(
+      fc.property(fc.nat(500), fc.integer({ min: 1, max: 11 }), (feet, inches) => {
+        expect(fence(feet, inches)).toEqual(fence(0, 12 * feet + inches));
+      }),
+    );
   });
 
   test('paint that comes out even is not rounded up', () => {
@@ -129,6 +181,13 @@ describe('a line with no job', () => {
     ['L', { quantity: '2.5' }, '2.5'],
   ] as const)('in %s', (unit, sizes, expected) => {
     expect(measure(own(unit), [own(unit)], { sizes })).toMatchObject({ quantities: { own: expected } });
+  });
+
+  test('ceiling paint asks for no height', () => {
+    const paint = catalogueLine('painting.ceiling-paint', 'paint');
+    expect(measure(paint, [paint], { sizes: { length: '4', width: '3' } })).toMatchObject({
+      quantities: { paint: '3' },
+    });
   });
 
   test('built-in paint keeps its coverage, or takes litres as typed', () => {

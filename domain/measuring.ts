@@ -2,54 +2,11 @@ import type Decimal from 'decimal.js';
 
 import { BUILT_IN, findJob } from './builtInCatalogue';
 import { Exact } from './exact';
-import type { Job, JobLine, MeasureKind } from './jobs';
+import type { Job, JobLine, MeasureKind, RoomPart } from './jobs';
 import { LIMITS } from './limits';
-import { withQuantity } from './lineItems';
+import { MEASURED_UNITS, withQuantity } from './lineItems';
+import { hasEverySize, measurementOf, type Measuring, type Shape } from './sizes';
 import type { DecimalText, LineItem, Unit } from './types';
-
-export type LengthUnit = 'metres' | 'feet';
-
-/** What each way of measuring asks for. `quantity` is typed in the line's own unit. */
-export const SHAPE_FIELDS = {
-  length: ['length'],
-  area: ['length', 'width'],
-  room: ['length', 'width', 'height'],
-  knownArea: ['area'],
-  volume: ['length', 'width', 'depth'],
-  quantity: ['quantity'],
-} as const;
-
-export type Shape = keyof typeof SHAPE_FIELDS;
-type Dimension = (typeof SHAPE_FIELDS)[Shape][number];
-
-export const METRES_IN: Record<LengthUnit, DecimalText> = { metres: '1', feet: '0.3048' };
-
-/** The wall that a usual opening takes up, in m². */
-export const OPENING_AREAS = { doors: '1.95', windows: '1.39' } as const;
-
-export interface Measuring {
-  shape: Shape;
-  sizes: Partial<Record<Dimension, DecimalText>>;
-  openings: Record<keyof typeof OPENING_AREAS, number>;
-  lengthUnit: LengthUnit;
-}
-
-/** In m, m² or m³. A room's openings can leave it below zero. */
-function measurementOf({ shape, sizes, openings, lengthUnit }: Measuring): Decimal {
-  const typed = (field: Dimension) => new Exact(sizes[field] ?? 0);
-  const metres = (field: Dimension) => typed(field).times(METRES_IN[lengthUnit]);
-  const cutOut = (kind: keyof typeof openings) => new Exact(OPENING_AREAS[kind]).times(openings[kind]);
-  const floor = metres('length').times(metres('width'));
-  const walls = metres('length').plus(metres('width')).times(2).times(metres('height'));
-  return {
-    length: metres('length'),
-    area: floor,
-    room: walls.minus(cutOut('doors')).minus(cutOut('windows')),
-    knownArea: metres('area').times(METRES_IN[lengthUnit]),
-    volume: floor.times(metres('depth')),
-    quantity: typed('quantity'),
-  }[shape];
-}
 
 type Rate = NonNullable<JobLine['measured']>;
 
@@ -67,6 +24,7 @@ const JOB_SHAPES: Record<MeasureKind, MeasurePlan['shapes']> = {
   length: ['length'],
   area: ['area', 'room', 'knownArea'],
   walls: ['room', 'area', 'knownArea'],
+  room: ['room'],
 };
 
 const UNIT_SHAPES: Partial<Record<Unit, MeasurePlan['shapes']>> = {
@@ -85,6 +43,9 @@ function measuredJobOf(line: LineItem): Job | undefined {
 
 /** A line that follows its job's measurement, if there is one. */
 export const measurableLine = (lines: readonly LineItem[]) => lines.find(measuredJobOf);
+
+export const canBeMeasured = (line: LineItem) =>
+  MEASURED_UNITS.includes(line.unit) || measuredJobOf(line) !== undefined;
 
 function planForJob(line: LineItem, lines: readonly LineItem[]): MeasurePlan | null {
   const job = measuredJobOf(line);
@@ -111,7 +72,8 @@ function planForLine(line: LineItem): MeasurePlan {
   // Paint from the catalogue covers as much as it does in a job.
   for (const job of BUILT_IN.jobs) {
     const rate = rateIn(job, line);
-    if (rate && job.measure) return plan([...JOB_SHAPES[job.measure], 'quantity'], rate);
+    if (rate && job.measure && job.measure !== 'room')
+      return plan([...JOB_SHAPES[job.measure], 'quantity'], rate);
   }
   return plan(['quantity'], ONE_TO_ONE);
 }
@@ -132,22 +94,21 @@ export interface Measured {
   quantities: Record<string, DecimalText>;
 }
 
-/** The quantity of each of the plan's lines, or why there is none. */
+/** The quantity of each of the plan's lines over all the parts, such as several rooms, or why there is none. */
 export function applyMeasurement(
   plan: MeasurePlan,
-  measuring: Measuring,
+  parts: readonly Measuring[],
 ): Measured | 'incomplete' | 'noWallLeft' | 'tooLarge' {
-  const { shape, sizes } = measuring;
-  if (SHAPE_FIELDS[shape].some((field) => sizes[field] === undefined)) return 'incomplete';
-  const measurement = measurementOf(measuring);
-  if (measurement.lte(0)) return 'noWallLeft';
+  if (!parts[0] || !parts.every(hasEverySize)) return 'incomplete';
+  if (parts.some((part) => measurementOf(part).lte(0))) return 'noWallLeft';
+  const sum = (roomPart?: RoomPart) => Exact.sum(...parts.map((part) => measurementOf(part, roomPart)));
   const quantities: Measured['quantities'] = {};
   for (const { line, rate } of plan.targets) {
-    const quantity = shape === 'quantity' ? measurement : quantityFor(measurement, rate, line.unit);
+    const quantity = parts[0].shape === 'quantity' ? sum() : quantityFor(sum(rate.of), rate, line.unit);
     if (quantity.gt(LIMITS.maxQuantity)) return 'tooLarge';
     quantities[line.id] = quantity.toString();
   }
-  return { measurement: measurement.toString(), quantities };
+  return { measurement: sum().toString(), quantities };
 }
 
 /** The line with its new quantity, or the same line if `quantities` has none for it. */

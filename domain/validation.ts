@@ -18,6 +18,7 @@ export type Problem =
   | 'textTooLong'
   | 'quantityRange'
   | 'quantityDecimals'
+  | 'sizeRange'
   | 'priceRange'
   | 'priceDecimals'
   | 'markupRange'
@@ -76,6 +77,17 @@ export function createRules(localDecimal: string) {
     outOfRange: 'quantityRange',
     tooPrecise: 'quantityDecimals',
   });
+  // Blank is 0, so that a size can be in feet or in inches alone.
+  const size = number(
+    {
+      allowZero: true,
+      max: LIMITS.maxQuantity,
+      decimals: LIMITS.quantityDecimals,
+      outOfRange: 'sizeRange',
+      tooPrecise: 'quantityDecimals',
+    },
+    '0',
+  );
   const price = number({
     allowZero: true,
     max: LIMITS.maxUnitPrice,
@@ -100,6 +112,7 @@ export function createRules(localDecimal: string) {
       .trim()
       .pipe(z.union([price, z.literal('')], 'priceRange')),
     userPrice: z.object({ price }),
+    sizes: z.object({ sizes: z.record(z.string(), size), inches: z.record(z.string(), size) }),
     markupPct,
     taxPct,
     projectDetails: z.object({

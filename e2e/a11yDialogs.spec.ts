@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { answer, button, field, heading, openApp, question, tab } from './steps/app';
+import { answer, button, chip, field, heading, openApp, question, tab } from './steps/app';
 import { pickFiles } from './steps/photos';
 import { COMPANY, LINE, LINES, openEditor, PROJECT, testOnSite, TITLE } from './steps/onSite';
 import { enterSizes, reviewNewProject, seen } from './steps/review';
@@ -81,7 +81,11 @@ testOnSite('the review’s dialogs are usable on site', async (page, check) => {
   await button(page, /^Measure /)
     .first()
     .click();
-  await enterSizes(page, { Length: '1240.5', Width: '310.25', Height: '12.4' });
+  await chip(page, 'Feet').click();
+  const sizes = { Length: '1240.5', Width: '310.25', Height: '12', 'Height, inches': '10.5' };
+  await enterSizes(page, sizes);
+  await button(page, 'Add another room').click();
+  await enterSizes(page, sizes);
   await check('Measure');
   await button(page, 'Cancel').click();
   await check('Discard');

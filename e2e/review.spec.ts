@@ -136,6 +136,22 @@ test.describe('review', { tag: '@review' }, () => {
     await expect(field(page, 'Quantity of Ceiling paint')).toHaveValue('2.5');
   });
 
+  test('a measured job can be measured again, and inches do not follow it into metres', async ({ page }) => {
+    await reviewNewProject(page, PAINTING, [[seen('interior_room')]]);
+    await addToEstimate(page);
+    await button(page, 'More Interior wall paint').click();
+    await button(page, 'Options for Interior wall paint').click();
+    await button(page, 'Measure again').click();
+    await chip(page, 'Feet').click();
+    await enterSizes(page, { ...ROOM, 'Length, inches': '6' });
+    await chip(page, 'Metres').click();
+    await button(page, 'Add another room').click();
+    await chip(page, 'Area').click();
+    await enterSizes(page, { 'Total area': '10' });
+    await button(page, 'Set quantities').click();
+    await expect(field(page, 'Quantity of Paint walls, two coats')).toHaveValue('40.26');
+  });
+
   test('a dozen jobs are a checklist, from which two take four taps', async ({ page }) => {
     await reviewNewProject(page, { trade: 'general' }, [
       KITCHEN.map((label, rank) => seen(label, 0.98 - rank / 20)),

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { LengthUnit } from '@/domain/sizes';
 import type { Status, Trade } from '@/domain/types';
+import { locale } from '@/i18n/locale';
 
 /** Small choices only. Nothing about a client belongs here. */
 export interface Preferences {
@@ -8,7 +10,7 @@ export interface Preferences {
   statusFilter: Status | null;
   catalogueTrade: Trade;
   lastTrade: Trade;
-  lengthUnit: 'metres' | 'feet';
+  lengthUnit: LengthUnit;
   /** The job last drafted for each thing, keyed by project trade and label. */
   jobChoices: Record<string, string>;
 }
@@ -18,7 +20,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   statusFilter: null,
   catalogueTrade: 'electrical',
   lastTrade: 'general',
-  lengthUnit: 'metres',
+  lengthUnit: locale.measurementSystem === 'us' ? 'feet' : 'metres',
   jobChoices: {},
 };
 

@@ -103,6 +103,6 @@ export const OPERATIONS: Record<string, Operation> = {
   'delete an own item': { run: () => removeOwnItem('own-item') },
   'set a price': { run: () => setUserPrice(PRICED_ITEM_ID, '56.78') },
   'set an hourly rate': { run: () => setHourlyRate('painting', '70') },
-  'set a preference': { run: () => setPreferences({ lengthUnit: 'feet' }) },
+  'set a preference': { run: () => setPreferences({ lengthUnit: 'metres' }) },
   'delete all data': { run: () => deleteAllData() },
 };

@@ -15,29 +15,23 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { Currency } from '@/domain/currencies';
 import { lineTotal } from '@/domain/totals';
-import type { LineItem } from '@/domain/types';
 import { useTextWidth } from '@/hooks/useTextWidth';
 import { money } from '@/i18n/format';
 import { colours, sizes, space } from '@/theme';
 
-import type { LineActions } from './useLineActions';
+import { LineOptions, type LineOptionsProps } from './LineOptions';
 
-interface Props {
-  line: LineItem;
+interface Props extends LineOptionsProps {
   currency: Currency;
   highlighted: boolean;
-  /** Whether the buttons that stand in for dragging and swiping are showing. */
+  /** Whether its options are showing. */
   expanded: boolean;
-  first: boolean;
-  last: boolean;
-  actions: LineActions;
   onExpand: (id: string | null) => void;
-  onMeasure: (line: LineItem) => void;
   onDrag: () => void;
 }
 
 export const LineRow = memo(function LineRow(props: Props) {
-  const { line, currency, highlighted, expanded, first, last, actions } = props;
+  const { line, currency, highlighted, expanded, actions } = props;
   const { t } = useTranslation();
   // Two marks stack beside the stepper, which is shorter than dropping it below them.
   const marksWidth = useTextWidth(line.needsMeasure || line.confidence !== null ? 110 : 0);
@@ -102,34 +96,7 @@ export const LineRow = memo(function LineRow(props: Props) {
             />
           </Row>
         </Row>
-        {expanded && (
-          <Row style={styles.options}>
-            <Button
-              layout="stacked"
-              style={styles.option}
-              label={t('editor.moveUp')}
-              icon="arrow-up"
-              disabled={first}
-              onPress={() => actions.moveBy(id, -1)}
-            />
-            <Button
-              layout="stacked"
-              style={styles.option}
-              label={t('editor.moveDown')}
-              icon="arrow-down"
-              disabled={last}
-              onPress={() => actions.moveBy(id, 1)}
-            />
-            <Button
-              layout="stacked"
-              style={styles.option}
-              label={t('common.delete')}
-              icon="delete-outline"
-              variant="dangerTile"
-              onPress={() => actions.remove(line)}
-            />
-          </Row>
-        )}
+        {expanded && <LineOptions {...props} />}
       </Card>
     </SwipeToDelete>
   );
@@ -152,6 +119,4 @@ const styles = StyleSheet.create({
   summary: { flex: 1, justifyContent: 'center', paddingRight: space.xs },
   controls: { flex: 1, gap: 0, justifyContent: 'flex-end' },
   marks: { flexGrow: 1, rowGap: 0 },
-  options: { padding: space.m },
-  option: { flex: 1 },
 });

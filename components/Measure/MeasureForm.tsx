@@ -1,26 +1,22 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Dialog } from '@/components/ui/Dialog';
-import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { applyMeasurement, OPENING_AREAS, planMeasuring, SHAPE_FIELDS } from '@/domain/measuring';
+import { applyMeasurement, planMeasuring } from '@/domain/measuring';
+import { LENGTH_UNITS, OPENING_AREAS } from '@/domain/sizes';
 import type { DecimalText, LineItem } from '@/domain/types';
-import { useRuledForm } from '@/hooks/useRuledForm';
-import { useTextWidth } from '@/hooks/useTextWidth';
-import { rules } from '@/i18n/rules';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { setPreferences } from '@/redux/preferencesSlice';
 
 import { MeasureResult } from './MeasureResult';
-import { sizeText, unitSymbol } from './measureText';
+import { sizeText } from './measureText';
 import { OpeningCounter } from './OpeningCounter';
+import { PartRow } from './PartRow';
+import { SizeFields } from './SizeFields';
+import { useParts } from './useParts';
 
 interface Props {
   line: LineItem;
@@ -31,28 +27,23 @@ interface Props {
   onClose: () => void;
 }
 
-const BLANK = { length: '', width: '', height: '', depth: '', area: '', quantity: '' };
-const SIZES = z.record(z.string(), rules.quantity);
-const LENGTH_UNITS = ['metres', 'feet'] as const;
 const OPENINGS = ['doors', 'windows'] as const;
 
-/** The one dialog for a length, an area or a room, which shows the quantities as the sizes are typed. */
+/** The one dialog for lengths, areas or rooms, which shows the quantities as the sizes are typed. */
 export function MeasureForm({ line, lines, onApply, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const lengthUnit = useAppSelector((state) => state.preferences.lengthUnit);
   const [plan] = useState(() => planMeasuring(line, lines));
   const [shape, setShape] = useState(plan.shapes[0]);
-  const [openings, setOpenings] = useState({ doors: 1, windows: 1 });
-  const { control, formState } = useRuledForm<Record<string, string>, unknown>(SIZES, BLANK);
-  const flexBasis = useTextWidth(100);
-  const typed = useWatch({ control });
-
-  const fields = SHAPE_FIELDS[shape];
-  const sizes = Object.fromEntries(
-    fields.map((field) => [field, rules.quantity.safeParse(typed[field]).data]),
+  const { control, openings, setOpenings, earlier, parts, unsaved, startAnother, remove } = useParts(
+    shape,
+    lengthUnit,
   );
-  const outcome = applyMeasurement(plan, { shape, sizes, openings, lengthUnit });
+
+  // Litres typed as they are cannot be added to an area.
+  const shapes = plan.shapes.filter((offered) => offered !== 'quantity' || earlier.length === 0);
+  const outcome = applyMeasurement(plan, parts);
   const result = typeof outcome === 'string' ? null : outcome;
 
   async function apply() {
@@ -62,15 +53,15 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
   return (
     <Dialog
       title={t('measure.title', { name: plan.name })}
-      unsaved={formState.isDirty}
+      unsaved={unsaved}
       onClose={onClose}
       actions={<Button label={t('measure.apply')} variant="main" disabled={!result} onPress={apply} />}
     >
-      {plan.shapes.length > 1 && (
+      {shapes.length > 1 && (
         <Chips
           label={t('measure.shape')}
           hideLabel
-          options={plan.shapes.map((value) => ({ value, label: t(`measure.shapes.${value}`) }))}
+          options={shapes.map((value) => ({ value, label: t(`measure.shapes.${value}`) }))}
           value={shape}
           onChange={setShape}
         />
@@ -84,19 +75,7 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
           onChange={(value) => dispatch(setPreferences({ lengthUnit: value }))}
         />
       )}
-      <Row wrap style={styles.fields}>
-        {fields.map((field) => (
-          <FormField
-            key={field}
-            control={control}
-            name={field}
-            label={t(`measure.fields.${field}`)}
-            numeric
-            suffix={field === 'quantity' ? line.unit : unitSymbol(lengthUnit, field === 'area' ? 2 : 1)}
-            style={{ flexGrow: 1, flexBasis }}
-          />
-        ))}
-      </Row>
+      <SizeFields control={control} shape={shape} lengthUnit={lengthUnit} unit={line.unit} />
       {shape === 'room' &&
         OPENINGS.map((kind) => (
           <OpeningCounter
@@ -110,11 +89,24 @@ export function MeasureForm({ line, lines, onApply, onClose }: Props) {
       {(outcome === 'noWallLeft' || outcome === 'tooLarge') && (
         <Notice warning>{t(`measure.${outcome}`)}</Notice>
       )}
+      {shape !== 'quantity' && (
+        <Button
+          label={t(`measure.another.${shape}`)}
+          icon="plus"
+          disabled={!result || parts.length === earlier.length}
+          onPress={startAnother}
+        />
+      )}
+      {earlier.map((part, index) => (
+        <PartRow
+          key={index}
+          part={part}
+          number={index + 1}
+          lengthUnit={lengthUnit}
+          onRemove={() => remove(part)}
+        />
+      ))}
       <MeasureResult plan={plan} shape={shape} lengthUnit={lengthUnit} result={result} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-});

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { LengthUnit, Measured, MeasurePlan, Shape } from '@/domain/measuring';
+import type { Measured, MeasurePlan } from '@/domain/measuring';
+import type { LengthUnit, Shape } from '@/domain/sizes';
 import { colours, radii, space } from '@/theme';
 
-import { amountText, sizeText } from './measureText';
+import { amountText, POWERS, sizeText } from './measureText';
 
 interface Props {
   plan: MeasurePlan;
@@ -15,8 +16,6 @@ interface Props {
   /** Null while the sizes are incomplete. */
   result: Measured | null;
 }
-
-const POWERS = { length: 1, area: 2, room: 2, knownArea: 2, volume: 3 } as const;
 
 export function MeasureResult({ plan, shape, lengthUnit, result }: Props) {
   const { t } = useTranslation();

@@ -48,7 +48,7 @@ export function JobDetails({ entry: { suggestion, job }, repeats }: Props) {
       ))}
       {measurable && !job.lines.some((line) => line.needsMeasure) && (
         <Button
-          label={t('review.measureAgain')}
+          label={t('measure.again')}
           icon="tape-measure"
           variant="plain"
           onPress={() => measure(measurable)}

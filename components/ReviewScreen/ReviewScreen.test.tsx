@@ -26,6 +26,11 @@ async function storedLines(id: string) {
   return items.map(({ quantity, unit, name }) => `${quantity} ${unit} ${name}`);
 }
 
+async function enterSizes(sizes: Record<string, string>) {
+  for (const [name, size] of Object.entries(sizes)) fireEvent.changeText(screen.getByLabelText(name), size);
+  await settle();
+}
+
 test('a photo becomes a draft, and what is ticked and half-typed goes into the estimate', async () => {
   const id = await analyseOnePhoto('plumbing');
   expect(await screen.findByRole('checkbox', { name: 'Tap: Replace tap' })).toBeChecked();
@@ -48,9 +53,8 @@ test('a room left unmeasured in the review is measured from the editor', async (
   await press('Add to estimate');
 
   await press('Measure Interior wall paint');
-  for (const [name, size] of Object.entries({ Length: '4', Width: '3', Height: '2,4' }))
-    fireEvent.changeText(screen.getByLabelText(name), size);
-  await settle();
+  await press('Metres', 'radio');
+  await enterSizes({ Length: '4', Width: '3', Height: '2,4' });
   await press('Set quantities');
   expect(await storedLines(id)).toEqual([
     '7 L Interior wall paint',
@@ -58,4 +62,28 @@ test('a room left unmeasured in the review is measured from the editor', async (
     '30.26 m² Fill, sand and mask walls',
     '30.26 m² Paint walls, two coats',
   ]);
+});
+
+test('a US phone measures whole rooms in feet and inches, one after another', async () => {
+  standInModel.see.mockResolvedValue([{ label: 'interior_room', confidence: 0.875 }]);
+  const id = await analyseOnePhoto('painting');
+  await press('Paint whole room', 'radio');
+  await press('Measure Ceiling paint');
+  await enterSizes({ Length: '99', Width: '99', Height: '9' });
+  await press('Add another room');
+  await enterSizes({ Length: '12', 'Length, inches': '6', Width: '10', Height: '8' });
+  await press('Add another room');
+  await press('Remove Wall area 1');
+  await enterSizes({ Length: 'ten' });
+  expect(screen.getByRole('button', { name: 'Set quantities' })).toBeDisabled();
+  await enterSizes({ Length: '10', Width: '10', 'Height, inches': '96' });
+  await press('Set quantities');
+  await press('Add to estimate');
+  expect(await storedLines(id)).toEqual(
+    expect.arrayContaining([
+      '56.49 m² Paint walls, two coats',
+      '20.9 m² Prepare and paint ceiling, two coats',
+      '25.91 m Sand and paint skirting and trim',
+    ]),
+  );
 });

@@ -24,15 +24,26 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   numeric?: boolean;
   /** A search box: the label shows as its placeholder. */
   search?: boolean;
+  /** Keeps the label for screen readers. */
+  hideLabel?: boolean;
   suffix?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Field({ label, error, numeric, search, suffix, style, ...input }: FieldProps) {
+export function Field({
+  label,
+  error,
+  numeric,
+  search,
+  hideLabel = search,
+  suffix,
+  style,
+  ...input
+}: FieldProps) {
   const { t } = useTranslation();
   const clearable = input.value !== '' && !numeric && !input.multiline;
   return (
-    <FieldFrame label={search ? undefined : label} error={error} style={style}>
+    <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
       <View style={[fieldBox, search && styles.search, error !== undefined && styles.invalid]}>
         {search && <Icon name="magnify" colour="muted" />}
         <TextInput

@@ -8,6 +8,7 @@ export const invalid = {
   textTooLong: 'Use at most {{maxTextLength}} characters',
   quantityRange: 'Must be more than 0 and at most {{maxQuantity, decimal}}',
   quantityDecimals: 'Use at most {{quantityDecimals}} decimals',
+  sizeRange: 'Must be from 0 to {{maxQuantity, decimal}}',
   priceRange: 'Must be from 0 to {{maxUnitPrice, decimal}}',
   priceDecimals: 'Use at most {{priceDecimals}} decimals',
   markupRange: 'Must be from 0 to {{maxMarkupPct}}',

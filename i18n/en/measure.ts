@@ -1,5 +1,6 @@
 export const measure = {
   title: 'Measure: {{name}}',
+  again: 'Measure again',
   shape: 'Measure by',
   shapes: {
     length: 'Length',
@@ -11,7 +12,8 @@ export const measure = {
   },
   lengthUnit: 'Metres or feet',
   lengthUnits: { metres: 'Metres', feet: 'Feet' },
-  symbols: { metres: 'm', feet: 'ft' },
+  symbols: { metres: 'm', feet: 'ft', inches: 'in' },
+  inchesOf: '{{name}}, inches',
   fields: {
     length: 'Length',
     width: 'Width',
@@ -30,6 +32,15 @@ export const measure = {
     knownArea: 'Area',
     volume: 'Volume',
   },
+  another: {
+    length: 'Add another length',
+    area: 'Add another area',
+    room: 'Add another room',
+    knownArea: 'Add another area',
+    volume: 'Add another volume',
+  },
+  part: '{{name}} {{number}}',
+  removePart: 'Remove {{name}}',
   amount: '{{amount}} {{unit}}',
   unknown: '–',
   noWallLeft: 'The doors and windows take up all of the wall. Check the sizes.',

@@ -23,7 +23,6 @@ export const review = {
   yourTemplate: 'Your template',
   coveredByTemplate: 'This template is in the draft already, under another thing that it covers.',
   repeats: { estimate: 'Already in the estimate', draft: 'Included above' },
-  measureAgain: 'Measure again',
   extras: 'Added by you',
   priceOf: 'Price of {{name}}: {{price}}',
   pricePer: 'Unit price ({{unit}})',
