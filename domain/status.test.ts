@@ -37,3 +37,10 @@ test.each(STATUSES)('signing a project that is %s', (from) => {
 test('an estimate with no items cannot be signed', () => {
   expect(() => withSignature({ ...project('Draft'), items: [] }, signature)).toThrow('nothingToSign');
 });
+
+test.each([
+  ['', 'Sample Client'],
+  ['Sample Lettings', 'Sample Lettings'],
+])('a project for "%s" is for "%s" once signed', (clientName, expected) => {
+  expect(withSignature(sampleProject({ clientName }), signature).header.clientName).toBe(expected);
+});

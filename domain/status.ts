@@ -17,8 +17,10 @@ export function withStatus(estimate: ProjectEstimate, status: Status): ProjectEs
   return { ...estimate, header: { ...estimate.header, status }, signature: null };
 }
 
+/** A project with no client yet takes the signer as its client. */
 export function withSignature(estimate: ProjectEstimate, signature: Signature): ProjectEstimate {
   if (!statusAllowsSigning(estimate.header.status)) throw new AppError('statusNotAllowed');
   if (estimate.items.length === 0) throw new AppError('nothingToSign');
-  return { ...estimate, header: { ...estimate.header, status: 'Accepted' }, signature };
+  const clientName = estimate.header.clientName || signature.signerName;
+  return { ...estimate, header: { ...estimate.header, clientName, status: 'Accepted' }, signature };
 }

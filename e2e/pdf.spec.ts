@@ -106,7 +106,9 @@ test.describe('with a company', () => {
     expect(text).toContain('Total $899,999,999,991,000,000.00');
   });
 
-  test('no row, totals block or signature is split, and no page is blank', async ({ page }) => {
+  test('no row, totals block or signature is split, and no page is blank or holds the signature alone', async ({
+    page,
+  }) => {
     test.slow();
     const lines = numberedLines(200).map((line) => ({ ...line, description: `Start\nEnd of ${line.name}` }));
     await openSeededProject(page, { markupPct: '10' }, lines);
@@ -121,7 +123,9 @@ test.describe('with a company', () => {
       const onOnePage = (block: RegExp) => pdf.pages.flatMap((text) => text.match(block) ?? []).length;
       expect(onOnePage(/^(Item \d+) .*\s+Start\s+End of \1$/gm), `rows of ${count}`).toBe(count);
       expect(onOnePage(/Subtotal[^]*Total \$/g), `totals of ${count}`).toBe(1);
-      expect(pdf.pages.at(-1), `last page of ${count}`).toMatch(/Accepted by.*\nSample Client/);
+      expect(pdf.pages.at(-1), `last page of ${count}`).toMatch(
+        /Subtotal[^]*is accepted at a total[^]*Accepted by.*\nSample Client/,
+      );
       expect(pdf.imagePages(), `signature of ${count}`).toEqual([pdf.pages.length]);
     }
   });

@@ -14,7 +14,8 @@ const EMBEDDED = { fonts: { regular: 'REGULAR', bold: 'BOLD' }, logo: 'LOGO', si
 const htmlOf = (project: ProjectEstimate) =>
   estimateHtml(clientView(project, sampleCompany(), '2027-02-10'), EMBEDDED);
 
-const FIELDS = 13;
+// The title prints twice.
+const PRINTED_FIELDS = 14;
 
 /** A signed estimate in which the user typed `text` into every field. */
 const typedEverywhere = (text: string) =>
@@ -82,7 +83,7 @@ it('prints whatever was typed as text, and never as HTML', () => {
       const text = `«${typed}»`;
       const html = htmlOf(typedEverywhere(text));
       expect(tags(html)).toEqual(plain);
-      expect(htmlText(html).split(text)).toHaveLength(FIELDS + 1);
+      expect(htmlText(html).split(text)).toHaveLength(PRINTED_FIELDS + 1);
     }),
   );
 });

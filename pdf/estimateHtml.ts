@@ -76,10 +76,11 @@ function itemTable({ lines, currency }: ClientView) {
 const sum = ({ label, text }: Labelled, classes = '') =>
   markup`<dl class="sum ${classes}"><dt>${label}</dt><dd>${text}</dd></dl>`;
 
-const acceptance = ({ signature, date }: ClientView, image: string | null) =>
+const acceptance = ({ signature, date, title, total, currency }: ClientView, image: string | null) =>
   signature &&
   markup`
 <section class="acceptance">
+  ${typed(t('pdf.accepted', { title, total: money(total, currency) }), 'statement')}
   <div>
     <img alt="${t('signature.title')}" src="data:image/png;base64,${image}">
     ${labelled({ label: t('pdf.acceptedBy'), text: signature.signerName }, 'ruled')}

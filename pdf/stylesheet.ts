@@ -48,7 +48,7 @@ h1 { font-size: 26px; line-height: 1.2; }
 
 .items { display: table; table-layout: fixed; width: 100%; margin-top: 26px; }
 .head { display: table-header-group; }
-.row { display: flex; gap: 0 14px; padding: 7px 10px; border-bottom: 1px solid ${colours.border}; }
+.row { display: flex; gap: 0 14px; padding: 5px 10px; border-bottom: 1px solid ${colours.border}; }
 .head .row { background: ${colours.field}; border-color: ${colours.grey}; }
 .row > * { flex: none; }
 .item { flex: 1; min-width: 0; }
@@ -65,13 +65,13 @@ h1 { font-size: 26px; line-height: 1.2; }
 .rounding { padding: 5px 10px 0; font-size: 11px; text-align: right; }
 
 .passage { padding-top: 20px; font-size: 12px; }
-.acceptance { display: flex; align-items: flex-end; gap: 36px; padding-top: 20px; }
-.acceptance > :first-child { flex: 0 1 280px; }
-.acceptance > :last-child { flex: 0 0 150px; }
+.acceptance { display: grid; grid-template-columns: minmax(0, 280px) 150px 1fr; align-items: end; gap: 0 36px; padding-top: 20px; }
+.statement { grid-column: 1 / -1; font-size: 12px; }
 .acceptance img { display: block; max-width: 100%; height: 96px; object-fit: contain; }
 .ruled { padding-top: 5px; border-top: 1px solid ${colours.ink}; }
 
 .head, .row, .totals, .passage, .acceptance { break-inside: avoid; }
+.acceptance { break-before: avoid; }
 
 @media screen { body { padding: 32px; } }
 @media screen and (max-width: 560px) {
@@ -89,8 +89,7 @@ h1 { font-size: 26px; line-height: 1.2; }
   .head :is(.quantity, .unit, .price) { display: none; }
   .totals { width: auto; }
   .sum { flex-wrap: wrap; }
-  .acceptance { gap: 16px; }
-  .acceptance > :last-child { flex-basis: 130px; }
+  .acceptance { grid-template-columns: minmax(0, 1fr) 130px; column-gap: 16px; }
 }`;
 
 export const stylesheet = (paper: Paper, fonts: Fonts) =>

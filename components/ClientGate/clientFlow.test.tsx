@@ -67,6 +67,7 @@ describe('signing', () => {
     await press('Share');
     const { content, text } = await sharedFile();
     expect(text).toContain(`Accepted by\nSample Client\nDate signed\n${format(new Date(), 'd MMMM yyyy')}`);
+    expect(text).toContain('The estimate “Tap swap” is accepted at a total of $50.00.');
     expect(content).toContain(`src="${DRAWING}"`);
     expect(screen.queryByText('Mark as Sent?')).toBeNull();
   });
@@ -153,6 +154,21 @@ describe('sharing', () => {
     expect((await sharedFile()).text).toContain('Tax (15%)\n$7.50\nTotal\n$57.50');
     await press('Keep as Draft');
     await button('Status: Draft');
+  });
+
+  it('offers to measure an unmeasured line, and previews the new total instead of sharing', async () => {
+    await openEditor(sampleProject({}, [sampleLine({ unit: 'L', needsMeasure: true })]));
+    await press('Preview PDF');
+    await webView();
+    await press('Share');
+    await press('Measure');
+    fireEvent.changeText(await screen.findByLabelText('Quantity'), '3');
+    await settle();
+    await press('Set quantities');
+    await waitFor(async () =>
+      expect(htmlText((await webView()).props.source.html)).toContain('Total\n$150.00'),
+    );
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   it('asks for a missing company name', async () => {

@@ -2,35 +2,23 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { signingObstacle } from '@/domain/signing';
-import type { ProjectEstimate } from '@/domain/types';
 import { t } from '@/i18n';
 import { loadProject, shareProject } from '@/redux/clientThunks';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { flushPendingEdits } from '@/utils/pendingEdits';
-import { confirm } from '@/utils/prompts';
 import { showProblem } from '@/utils/toast';
 
 import { CompanyNameDialog } from './CompanyNameDialog';
+import { useUnmeasuredCheck } from './useUnmeasuredCheck';
 
 type Action = 'preview' | 'sign' | 'share';
-
-async function acceptsUnmeasured({ items }: ProjectEstimate, action: 'sign' | 'share') {
-  const unmeasured = items.filter((item) => item.needsMeasure);
-  const [first] = unmeasured;
-  if (!first) return true;
-  const count = unmeasured.length;
-  return confirm({
-    title: t('pdf.unmeasuredTitle', { count }),
-    message: t('pdf.unmeasuredMessage', { count, name: first.name }),
-    label: t(`pdf.anyway.${action}`),
-  });
-}
 
 /** The three ways in which an estimate reaches its client, each after its checks. Render `dialog` with them. */
 export function useClientGate(id: string) {
   const dispatch = useAppDispatch();
   const hasCompanyName = useAppSelector((state) => state.company.name !== '');
   const [asking, setAsking] = useState<{ answer: (saved: boolean) => void }>();
+  const unmeasured = useUnmeasuredCheck();
 
   const askCompanyName = () =>
     new Promise<boolean>((answer) => setAsking({ answer })).finally(() => setAsking(undefined));
@@ -45,7 +33,7 @@ export function useClientGate(id: string) {
     }
     // What was signed is settled, its company included.
     if (project.signature) return true;
-    if (action !== 'preview' && !(await acceptsUnmeasured(project, action))) return false;
+    if (action !== 'preview' && !(await unmeasured.passes(project, action))) return false;
     return hasCompanyName || askCompanyName();
   }
 
@@ -57,6 +45,6 @@ export function useClientGate(id: string) {
     preview: gated('preview', () => router.navigate(`/project/${id}/preview`)),
     sign: gated('sign', () => router.navigate(`/project/${id}/sign`)),
     share: gated('share', () => dispatch(shareProject(id))),
-    dialog: asking && <CompanyNameDialog onDone={asking.answer} />,
+    dialog: asking ? <CompanyNameDialog onDone={asking.answer} /> : unmeasured.dialog,
   };
 }

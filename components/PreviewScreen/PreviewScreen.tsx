@@ -19,7 +19,10 @@ interface Props {
 
 function Page({ id }: { id: string }) {
   const { t } = useTranslation();
-  const { data, error, retry } = useLoaded(useCallback(() => composePdf(id), [id]));
+  const { data, error, retry } = useLoaded(
+    useCallback(() => composePdf(id), [id]),
+    (state) => state.estimates.revision,
+  );
   return (
     <View style={[styles.body, useScrollContentStyle()]}>
       {data ? (

@@ -10,6 +10,7 @@ export const pdf = {
   noItems: 'No items',
   rounding: 'Totals are calculated before rounding.',
   notes: 'Notes',
+  accepted: 'The estimate “{{title}}” is accepted at a total of {{total}}.',
   acceptedBy: 'Accepted by',
   signedOn: 'Date signed',
 
