@@ -44,6 +44,26 @@ test('projects are searched, filtered and deleted', async ({ page }) => {
   await expect(heading(page, 'No Draft projects')).toBeVisible();
 });
 
+test('a search says when the status filter may hide its match', async ({ page }) => {
+  await editDatabase(page, (db) => insertProject(db, { title: 'Older', status: 'Sent' }));
+  await page.goto('/');
+  await chip(page, 'Draft').click();
+  await field(page, 'Search by client or title').fill('older');
+  await expect(heading(page, 'No Draft project matches')).toBeVisible();
+  await button(page, 'Show all').click();
+  await expect(projectRow(page, 'Older')).toBeVisible();
+});
+
+test('a refused form brings its error into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await button(page, 'New Project').click();
+  await chooseCurrency(page, 'NOK');
+  await expect(field(page, 'Title')).not.toBeInViewport();
+  await button(page, 'Blank').click();
+  await expect(field(page, 'Title')).toBeFocused();
+  await expect(shownText(page, 'Required')).toBeInViewport();
+});
+
 test('lines are moved, deleted and restored with buttons', async ({ page }) => {
   await openSeededProject(page, {}, numberedLines(3));
   await button(page, 'Options for Item 2').click();

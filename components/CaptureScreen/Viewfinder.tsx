@@ -26,7 +26,7 @@ export function Viewfinder({ onTaken, onClose }: Props) {
   const [ready, setReady] = useState(false);
   const [torch, setTorch] = useState(false);
 
-  async function takePhoto() {
+  async function shoot() {
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.95 });
     if (picture) await onTaken(picture.uri);
   }
@@ -51,7 +51,7 @@ export function Viewfinder({ onTaken, onClose }: Props) {
         <Tappable
           aria-label={t('capture.takePhoto')}
           disabled={!ready}
-          onPress={takePhoto}
+          onPress={shoot}
           style={styles.shutter}
         >
           {(busy) => (busy ? <Spinner colour="white" /> : <Icon name="camera" colour="white" />)}

@@ -17,8 +17,8 @@ interface Props {
   currency: Currency;
   /** The caller closes the sheet. */
   onPick: (item: PricedItem) => unknown;
-  /** Offers a blank item too. */
-  onBlank?: () => unknown;
+  /** Offers a blank item too, named after the search. */
+  onBlank?: (name: string) => unknown;
   onClose: () => void;
 }
 
@@ -29,7 +29,9 @@ export function CatalogueSheet({ trade: firstTrade, currency, onPick, onBlank, o
   return (
     <Sheet tall title={t('editor.addItem')} onClose={onClose}>
       <View style={styles.tools}>
-        {onBlank && <Button label={t('editor.blankItem')} icon="pencil-plus-outline" onPress={onBlank} />}
+        {onBlank && (
+          <Button label={t('editor.blankItem')} icon="pencil-plus-outline" onPress={() => onBlank(search)} />
+        )}
         <Field search label={t('catalogue.search')} value={search} onChangeText={setSearch} />
         <TradeChips filter value={trade} onChange={setTrade} />
       </View>

@@ -45,9 +45,10 @@ export function EstimateEditor({ estimate, title, actions, top, bottom, floating
     setHighlight({ id: existing?.id ?? lineId });
   }
 
-  function addBlank() {
+  function addBlank(name: string) {
     setAddingId(null);
-    return lineActions.open();
+    // The router decodes a parameter once more than it encodes it.
+    return lineActions.open({ name: encodeURIComponent(name) });
   }
 
   return (

@@ -58,7 +58,7 @@ export const LineRow = memo(function LineRow(props: Props) {
           <Tappable
             aria-label={t('editor.editNamed', { name })}
             accessibilityHint={`${detail}, ${total}`}
-            onPress={() => actions.open(id)}
+            onPress={() => actions.open({ itemId: id })}
             style={styles.summary}
           >
             <FigureRow caption={t('common.total')} value={total}>

@@ -68,3 +68,13 @@ test('a price that was only looked at is not an unsaved change', async () => {
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   expect(screen.queryByLabelText('Unit price')).toBeNull();
 });
+
+test.each(['1/2" elbow & tee, 50% off?', 'Part 100%25 #4'])(
+  'a search for %s names the blank item',
+  async (name) => {
+    await press('Add item');
+    fireEvent.changeText(screen.getByLabelText('Search the catalogue'), name);
+    await press('Blank item');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue(name);
+  },
+);

@@ -25,10 +25,10 @@ export function useLineActions(estimateId: string) {
       setQuantity: (id: string, quantity: DecimalText) =>
         edit((lines) => lines.map((line) => (line.id === id ? withQuantity(line, quantity) : line))),
 
-      /** Without an id, opens a blank line. */
-      async open(itemId?: string) {
+      /** Opens a stored line, or a new one. */
+      async open(line: { itemId: string } | { name: string }) {
         if (await flushPendingEdits())
-          router.navigate({ pathname: '/line-item', params: { estimateId, itemId } });
+          router.navigate({ pathname: '/line-item', params: { estimateId, ...line } });
       },
 
       async remove(line: LineItem) {

@@ -24,14 +24,17 @@ interface Props {
   estimate: Estimate;
   /** Left out for a new line. */
   itemId?: string;
+  newName?: string;
 }
 
 const amounts = rules.lineItem.pick({ quantity: true, unitPrice: true });
 
-export function LineItemScreen({ estimate: { header, items }, itemId }: Props) {
+export function LineItemScreen({ estimate: { header, items }, itemId, newName = '' }: Props) {
   const { t } = useTranslation();
   const actions = useLineActions(header.id);
-  const [line] = useState(() => items.find(({ id }) => id === itemId) ?? blankLine(newId()));
+  const [line] = useState(
+    () => items.find(({ id }) => id === itemId) ?? { ...blankLine(newId()), name: newName },
+  );
   const isNew = line.id !== itemId;
   const { control, handleSubmit, formState } = useRuledForm(rules.lineItem, {
     ...line,

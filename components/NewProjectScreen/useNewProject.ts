@@ -55,7 +55,7 @@ export function useNewProject(given?: Template) {
     });
     if (details) await dispatch(createProjectFromTemplate(id, details, template.id));
     closePicker?.();
-    await (details ? open(details) : form.trigger());
+    await (details ? open(details) : form.trigger(undefined, { shouldFocus: true }));
   }
 
   return { form, start, startFromTemplate };

@@ -37,17 +37,19 @@ export function ProjectsScreen() {
   const hasNoProjects = list.data?.length === 0 && search === '' && status === null;
 
   function emptyState() {
-    if (search !== '') return <NoMatches />;
     if (status !== null) {
       return (
         <EmptyState
           icon="filter-outline"
-          title={t('projects.noneWithStatus', { status: t(`common.statuses.${status}`) })}
+          title={t(search === '' ? 'projects.noneWithStatus' : 'projects.noMatchWithStatus', {
+            status: t(`common.statuses.${status}`),
+          })}
         >
           <Button label={t('projects.showAll')} onPress={() => filterBy(null)} />
         </EmptyState>
       );
     }
+    if (search !== '') return <NoMatches />;
     return (
       <EmptyState icon="camera-outline" title={t('projects.empty')} hint={t('projects.emptyHint')}>
         <Button label={t('projects.new')} icon="plus" variant="main" onPress={openNewProject} />

@@ -14,6 +14,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAppDispatch } from '@/redux/hooks';
 import { finishReview, type Review } from '@/redux/reviewThunks';
 import { newId } from '@/utils/newId';
+import { showDone } from '@/utils/toast';
 
 import { DraftFooter } from './DraftFooter';
 import { DraftList } from './DraftList';
@@ -59,6 +60,7 @@ export function DraftReview({ project, review }: Props) {
     if (!settled || !(await dispatch(finishReview(project.id, { ...review, draft: settled })))) return;
     allowLeaving();
     router.dismissTo(`/project/${project.id}`);
+    if (lines.length > 0) showDone(t('review.added', { count: lines.length }));
   }
 
   return (

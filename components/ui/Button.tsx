@@ -8,7 +8,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 /** `main` is the screen's one main action, `add` adds or completes, and `tile` is anything else. */
-type Variant = 'main' | 'add' | 'danger' | 'tile' | 'dangerTile' | 'grey' | 'plain';
+type Variant = 'main' | 'add' | 'danger' | 'tile' | 'dangerTile' | 'grey' | 'off' | 'plain';
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
@@ -25,6 +25,7 @@ const INK: Record<Variant, Colour> = {
   tile: 'ink',
   dangerTile: 'red',
   grey: 'ink',
+  off: 'muted',
   plain: 'slate',
 };
 
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   tile,
   dangerTile: tile,
   grey: { backgroundColor: colours.grey },
+  off: { backgroundColor: colours.border },
   plain: {},
 });

@@ -1,3 +1,4 @@
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -8,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { LIMITS } from '@/domain/limits';
 import { colours, sizes, space, typography } from '@/theme';
 import { scaledFont } from '@/theme/textScale';
 
@@ -16,7 +18,8 @@ import { fieldBox, FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export interface FieldProps extends Omit<TextInputProps, 'style'> {
+export interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -41,10 +44,18 @@ export function Field({
   ...input
 }: FieldProps) {
   const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
   const clearable = input.value !== '' && !numeric && !input.multiline;
   return (
     <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
-      <View style={[fieldBox, search && styles.search, error !== undefined && styles.invalid]}>
+      <View
+        style={[
+          fieldBox,
+          search && styles.search,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      >
         {search && <Icon name="magnify" colour="muted" />}
         <TextInput
           aria-label={label}
@@ -53,10 +64,16 @@ export function Field({
           inputMode={numeric ? 'decimal' : undefined}
           returnKeyType={input.multiline ? undefined : 'done'}
           autoCorrect={!search}
+          maxLength={search ? LIMITS.maxLineLength : undefined}
           selectTextOnFocus={numeric}
           // iOS brings a multiline field above the keyboard only if it grows instead of scrolling.
           scrollEnabled={false}
           {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
           style={[styles.input, input.multiline && styles.multiline]}
         />
         {suffix !== undefined && (
@@ -80,6 +97,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   search: { paddingLeft: space.l },
+  focused: { borderColor: colours.slate },
   invalid: { borderColor: colours.red },
   input: {
     ...scaledFont(typography.input),
@@ -88,7 +106,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.field - 2,
     paddingHorizontal: space.l,
     color: colours.ink,
-    outlineColor: colours.coralBright,
+    // The box shows the focus, in place of a browser's ring around the text alone.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.field, paddingVertical: space.l, textAlignVertical: 'top' },
   suffix: { paddingHorizontal: space.m, flexShrink: 0 },

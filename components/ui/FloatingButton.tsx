@@ -11,12 +11,20 @@ interface Props extends ComponentProps<typeof Button> {
 }
 
 /** A button for a screen's `floating`. */
-export function FloatingButton({ grow, style, ...props }: Props) {
-  return <Button {...props} style={[styles.floating, grow && styles.grow, style]} />;
+export function FloatingButton({ grow, variant, style, ...props }: Props) {
+  return (
+    <Button
+      {...props}
+      variant={props.disabled ? 'off' : variant}
+      style={[styles.floating, grow && styles.grow, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   floating: {
+    // Fading a disabled one would show the list through it.
+    opacity: 1,
     minHeight: sizes.field,
     flexShrink: 1,
     borderRadius: radii.floating,

@@ -21,7 +21,10 @@ export function FormField<Typed extends FieldValues, Stored>({
   name,
   ...props
 }: Props<Typed, Stored>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   function showWhatWasUnderstood() {
     // Rewriting an untouched "82.50" as "82.5" would count as a change.
@@ -32,6 +35,8 @@ export function FormField<Typed extends FieldValues, Stored>({
   return (
     <Field
       {...props}
+      // A refused form focuses its first invalid field, which brings the error into view.
+      ref={ref}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={showWhatWasUnderstood}

@@ -44,7 +44,7 @@ export function Tappable({ onPress, style, children, disabled, role = 'button', 
       role={role}
       disabled={disabled}
       onPress={() => void press()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
     >
       {typeof children === 'function' ? children(busy) : children}
     </Pressable>

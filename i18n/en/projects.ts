@@ -5,6 +5,7 @@ export const projects = {
   empty: 'No projects yet',
   emptyHint: 'Photograph the job, and this phone drafts the estimate. No signal needed.',
   noneWithStatus: 'No {{status}} projects',
+  noMatchWithStatus: 'No {{status}} project matches',
   showAll: 'Show all',
   new: 'New Project',
   noClient: 'No client yet',

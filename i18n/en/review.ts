@@ -30,6 +30,8 @@ export const review = {
   withMarkupAndTax: '{{items}}, with markup and tax',
   toMeasure: '{{count}} still to measure',
   add: 'Add to estimate',
+  added_one: 'Added {{count}} item',
+  added_other: 'Added {{count}} items',
   addNothing: 'Add nothing',
   nothingRecognised: 'Nothing recognised — add items manually',
   nothingRecognisedHint: 'A closer, well-lit photo of the thing to be worked on gives the best draft.',
