@@ -55,18 +55,17 @@ export async function remove(path: string): Promise<void> {
 }
 
 export async function list(folder: string): Promise<string[]> {
-  const names = [];
-  for await (const name of (await directory(folder.split('/'))).keys()) names.push(name);
-  return names;
+  return Array.fromAsync((await directory(folder.split('/'))).keys());
 }
 
 export async function folderBytes(folder: string): Promise<number> {
-  let bytes = 0;
-  for await (const entry of (await directory(folder.split('/'))).values()) {
-    bytes +=
-      entry.kind === 'file' ? (await entry.getFile()).size : await folderBytes(`${folder}/${entry.name}`);
-  }
-  return bytes;
+  const entries = await Array.fromAsync((await directory(folder.split('/'))).values());
+  const sizes = await Promise.all(
+    entries.map(async (entry) =>
+      entry.kind === 'file' ? (await entry.getFile()).size : folderBytes(`${folder}/${entry.name}`),
+    ),
+  );
+  return sizes.reduce((sum, size) => sum + size, 0);
 }
 
 export async function readBase64(path: string): Promise<string> {
