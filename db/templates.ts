@@ -75,7 +75,7 @@ export const listTemplatesNamed = (names: readonly string[]) =>
 export async function readOutlines(trade: Trade): Promise<TemplateOutline[]> {
   const rows = await withDatabase((db) =>
     db.getAllAsync<Row<TemplateOutline>>(
-      `SELECT id, name, (SELECT json_group_array(catalogueItemId) FROM lineItems WHERE ownerId = templates.id) AS itemIds
+      `SELECT id, name, (SELECT json_group_array(catalogueItemId) FROM lineItems WHERE ownerType = 'template' AND ownerId = templates.id) AS itemIds
        FROM templates WHERE itemCount > 0 AND ? IN (trade, 'general') ORDER BY lastUsedAt DESC, sortName`,
       trade,
     ),

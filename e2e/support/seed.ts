@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Database } from 'node-sqlite3-wasm';
 
+import card from '../../assets/model/site-labeller.json';
 import { blankLine } from '../../domain/lineItems';
 import { foldForSearch } from '../../domain/search';
 import { computeTotals } from '../../domain/totals';
@@ -68,7 +69,7 @@ export function insertPhoto(db: Database, projectId: string, findings: Finding[]
     height: 3,
     takenAt: new Date().toISOString(),
     analysed: false,
-    analysis: findings && JSON.stringify({ modelVersion: 'seeded', findings }),
+    analysis: findings && JSON.stringify({ modelVersion: card.version, findings }),
   });
   return id;
 }
