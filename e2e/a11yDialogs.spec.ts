@@ -37,6 +37,11 @@ testOnSite('the editor’s dialogs and sheets are usable on site', async (page, 
   await button(page, `Options for ${LINE}`).click();
   await check('Line options');
 
+  await button(page, 'Share').click();
+  await question(page).waitFor();
+  await check('Unmeasured lines');
+  await answer(page, 'Cancel');
+
   await button(page, 'Save as template').click();
   await check('Save as template');
   await close(page, 'Cancel');
