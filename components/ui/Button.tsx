@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   tile,
   dangerTile: tile,
   grey: { backgroundColor: colours.grey },
-  off: { backgroundColor: colours.border },
+  off: { backgroundColor: colours.field },
   plain: {},
 });

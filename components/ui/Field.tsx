@@ -1,13 +1,6 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { LIMITS } from '@/domain/limits';
 import { colours, sizes, space, typography } from '@/theme';
@@ -30,24 +23,14 @@ export interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   /** Keeps the label for screen readers. */
   hideLabel?: boolean;
   suffix?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Field({
-  label,
-  error,
-  numeric,
-  search,
-  hideLabel = search,
-  suffix,
-  style,
-  ...input
-}: FieldProps) {
+export function Field({ label, error, numeric, search, hideLabel = search, suffix, ...input }: FieldProps) {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const clearable = input.value !== '' && !numeric && !input.multiline;
   return (
-    <FieldFrame label={hideLabel ? undefined : label} error={error} style={style}>
+    <FieldFrame label={hideLabel ? undefined : label} error={error}>
       <View
         style={[
           fieldBox,
