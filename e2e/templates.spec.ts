@@ -217,7 +217,13 @@ test.describe('templates', { tag: '@templates' }, () => {
     ]);
 
     await field(page, 'Search by name or item').fill(' DOUBLE sócket ');
-    await expectListed(dialog(page), ['Choose a template', 'Your other templates', 'Socket']);
+    await expectListed(dialog(page), [
+      'Choose a template',
+      'Your other templates',
+      'Socket',
+      'Starter templates',
+      'Two new power outlets',
+    ]);
     await templateRow(page, 'Socket').click();
     await expect(dialog(page).getByRole('listitem')).toContainText([
       'Call-out',
